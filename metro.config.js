@@ -1,0 +1,37 @@
+require('tsx/cjs');
+const { createHash } = require('node:crypto');
+const { cpSync } = require('node:fs');
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { feedProxy } = require('./scripts/server/feed-proxy');
+const { readSettings, webSettings } = require('./scripts/settings');
+
+const settings = readSettings();
+const config = getDefaultConfig(__dirname);
+
+// Expo inlines this into web bundles in place of the app config, which holds
+// the key. Metro's cache cannot see it, so it goes into the cache's version.
+process.env.APP_MANIFEST = JSON.stringify({ extra: webSettings(settings) });
+config.cacheVersion = createHash('sha256')
+  .update(process.env.APP_MANIFEST)
+  .digest('hex');
+
+// A module is evaluated on first use, so launch pays only for its own screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+config.resolver.assetExts.push('pmtiles');
+
+// maplibre-gl starts its worker from a file beside it, so both are served whole.
+for (const file of ['maplibre-gl.mjs', 'maplibre-gl-worker.mjs']) {
+  cpSync(
+    require.resolve(`maplibre-gl/dist/${file}`),
+    path.join(__dirname, 'public/maplibre', file),
+  );
+}
+
+config.server.enhanceMiddleware = (metro) => (request, response, next) =>
+  feedProxy(settings)(request, response, () => metro(request, response, next));
+
+module.exports = config;

@@ -1,0 +1,60 @@
+import { failure, success, type Result } from './result';
+
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+/** JSON on the device. Every call fails with `storage` if the device does. */
+export interface Storage {
+  /** Gives `undefined` for a missing key; fails with `unreadable` on bad JSON. */
+  read(key: string): Promise<Result<unknown>>;
+  write(key: string, value: unknown): Promise<Result<void>>;
+  removeWhere(matches: (key: string) => boolean): Promise<Result<void>>;
+  /** Removes keys, then drops later writes so that nothing erased comes back. */
+  eraseAndClose(matches: (key: string) => boolean): Promise<Result<void>>;
+}
+
+/** Runs storage calls one at a time, in the order that they were made. */
+export function createStorage(store: KeyValueStore): Storage {
+  let queue: Promise<unknown> = Promise.resolve();
+  let isClosed = false;
+
+  function enqueue<T>(task: () => Promise<T>): Promise<Result<T>> {
+    const result = queue.then(task).then(success, () => failure('storage'));
+    queue = result;
+    return result;
+  }
+
+  async function remove(matches: (key: string) => boolean): Promise<void> {
+    const keys = (await store.getAllKeys()).filter(matches);
+    if (keys.length > 0 && !isClosed) await store.multiRemove(keys);
+  }
+
+  return {
+    async read(key) {
+      const text = await enqueue(() => store.getItem(key));
+      if (!text.ok) return text;
+      try {
+        return success(
+          text.value === null ? undefined : JSON.parse(text.value),
+        );
+      } catch {
+        return failure('unreadable');
+      }
+    },
+    write: (key, value) =>
+      enqueue(async () => {
+        if (!isClosed) await store.setItem(key, JSON.stringify(value));
+      }),
+    removeWhere: (matches) => enqueue(() => remove(matches)),
+    eraseAndClose: (matches) =>
+      enqueue(async () => {
+        await remove(matches);
+        isClosed = true;
+      }),
+  };
+}

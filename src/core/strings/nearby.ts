@@ -1,0 +1,47 @@
+import { grouped } from './format';
+
+export const nearby = {
+  noStops: 'No bus stops within 1 km.',
+  searchInstead: 'Search instead',
+  metres: (metres: number): string => `${grouped(Math.round(metres))} m`,
+  ask: {
+    title: 'See the bus stops near you',
+    detail: 'Your location sorts the stops. It stays on this phone.',
+    allow: 'Allow location',
+  },
+  denied: {
+    title: 'Location permission is off',
+    detail: 'Allow it in Settings to see the stops near you.',
+  },
+  switchedOff: {
+    title: 'Location is switched off',
+    detail: 'Turn on this phone’s location service to see the stops near you.',
+  },
+  locating: 'Finding your location…',
+  noFix: {
+    title: 'No location fix yet',
+    detail: 'Still trying. It is quicker outdoors or with Wi-Fi on.',
+  },
+  approximate: {
+    title: 'Your location is approximate',
+    detail: 'Distances may be wrong. Precise location helps.',
+  },
+  outdated: {
+    title: 'Showing where you last were',
+    detail: 'There is no new location fix yet.',
+  },
+  openSettings: 'Open settings',
+  settings: 'Settings',
+  settingsByHand:
+    'Allow location for this app in your device or site settings.',
+  useSample: 'Use sample location',
+  atSample: 'Sample location: Bugis',
+  useMine: 'Use my location',
+  map: {
+    title: 'Map',
+    subtitle: 'Stops within 500 m',
+    open: 'Open the full map',
+    credit: '© OpenStreetMap contributors',
+    failed: 'The map is not available.',
+  },
+};

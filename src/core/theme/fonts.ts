@@ -1,0 +1,13 @@
+import { PixelRatio, Platform } from 'react-native';
+
+/** Built into the app: iOS knows a font by its own name, Android by its file. */
+export const fontFamily = Platform.select({
+  ios: { regular: 'Inter-Regular', bold: 'Inter-SemiBold' },
+  default: { regular: 'Inter_400Regular', bold: 'Inter_600SemiBold' },
+});
+
+/** The user's text size, for sizing what must grow with the text. */
+export const textScale: number = PixelRatio.getFontScale();
+
+/** Phones apply the user's text size to fonts themselves. */
+export const fontSize = (points: number): number => points;

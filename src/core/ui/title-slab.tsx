@@ -1,0 +1,63 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { strings } from '../strings';
+import { radius, space, themedStyles } from '../theme/theme';
+import { IconButton } from './icon-button';
+import { Row } from './row';
+import { Text } from './text';
+
+interface TitleSlabProps {
+  title: string;
+  subtitle?: string;
+  /** A tab's title, which is set larger than a page's. */
+  large?: boolean;
+  onBack?(): void;
+  children?: ReactNode;
+}
+
+/** The tinted heading of a screen or sheet. Children sit at its right end. */
+export function TitleSlab({
+  title,
+  subtitle,
+  large,
+  onBack,
+  children,
+}: TitleSlabProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row style={styles.slab}>
+      {onBack && (
+        <IconButton glyph={ChevronLeft} label={strings.back} onPress={onBack} />
+      )}
+      <View style={styles.titles}>
+        <Text
+          role="heading"
+          size={large ? 'display' : 'title'}
+          bold
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text size="caption" color="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  slab: {
+    minHeight: 64,
+    margin: space.side,
+    marginVertical: space.s,
+    padding: 10,
+    borderRadius: radius.slab,
+    backgroundColor: colors.tint,
+  },
+  titles: { flex: 1, paddingHorizontal: space.xs },
+}));
