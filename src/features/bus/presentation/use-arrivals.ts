@@ -1,0 +1,65 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useRef } from 'react';
+import { useStore } from 'zustand';
+import { useIsOnline, useNow } from '@/core/core-context';
+import { formatMoment } from '@/core/time';
+import { freshnessOf, type Freshness } from '../domain/freshness';
+import type { Watcher } from '../domain/polling';
+import { serviceRows, type ServiceRow } from '../domain/service-rows';
+import { useBus } from './bus-context';
+
+export interface ShownArrivals {
+  status: Freshness['status'];
+  /** Empty when nothing is young enough to show. */
+  rows: ServiceRow[];
+  /** The feed says, freshly and twice, that nothing is running. */
+  isOutOfService: boolean;
+  /** When the last good reply came, in Singapore time. */
+  updatedAt: string | null;
+}
+
+/** Reads a stop's arrivals from the shared store. It asks for nothing. */
+export function useArrivals(
+  code: string,
+  picked?: readonly string[],
+): ShownArrivals {
+  const arrivals = useStore(useBus().arrivals.store, (all) => all.get(code));
+  const reply = arrivals?.reply;
+  const isOnline = useIsOnline();
+  const { status, isUsable, updatedAt } = useNow((now) => ({
+    ...freshnessOf(arrivals, isOnline, now),
+    updatedAt: reply ? formatMoment(reply.fetchedAt, now) : null,
+  }));
+  const rows = useMemo(
+    () => (reply && isUsable ? serviceRows(reply.services, picked) : []),
+    [reply, isUsable, picked],
+  );
+  const isOutOfService = status === 'live' && reply?.services.length === 0;
+  return { status, rows, isOutOfService, updatedAt };
+}
+
+/** Keeps these stops fresh while the calling screen is the one in view. */
+export function useWatchArrivals(
+  codes: readonly string[],
+  watcher: Watcher,
+): void {
+  const { arrivals } = useBus();
+  const watched = useIsFocused() ? [...codes].join() : '';
+  const unwatch = useRef(() => {});
+
+  // The new watch starts before the old one ends, so that a stop that stays in
+  // view keeps its schedule while the list scrolls.
+  useEffect(() => {
+    const previous = unwatch.current;
+    unwatch.current = arrivals.watch(watched.match(/[^,]+/g) ?? [], watcher);
+    previous();
+  }, [arrivals, watched, watcher]);
+
+  useEffect(
+    () => () => {
+      unwatch.current();
+      unwatch.current = () => {};
+    },
+    [],
+  );
+}
