@@ -1,0 +1,70 @@
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
+  hasServicesEnabledAsync,
+  requestForegroundPermissionsAsync,
+  watchPositionAsync,
+  type LocationObject,
+} from 'expo-location';
+import { MINUTE } from '@/core/time';
+import type {
+  Fix,
+  LocationObstacle,
+  LocationSource,
+} from '../domain/location-source';
+
+const RECENT_MS = 2 * MINUTE;
+
+const options = () => ({
+  accuracy: Accuracy.High,
+  distanceInterval: 20,
+  // Android would otherwise ask to share scans with Google on every fix.
+  mayShowUserSettingsDialog: false,
+  // Passed on to browsers only, where the default is a fix of any age.
+  maximumAge: 0,
+});
+
+const toFix = (location: LocationObject | null): Fix | null =>
+  location && {
+    lat: location.coords.latitude,
+    lng: location.coords.longitude,
+    accuracy: location.coords.accuracy ?? 0,
+  };
+
+const nothing = (): null => null;
+
+async function findObstacle(): Promise<LocationObstacle | null> {
+  const [isSwitchedOn, permission] = await Promise.all([
+    hasServicesEnabledAsync(),
+    getForegroundPermissionsAsync(),
+  ]);
+  // First, because iOS reports "denied" while the service is off.
+  if (!isSwitchedOn) return 'switched-off';
+  if (permission.granted) return null;
+  if (permission.status === 'undetermined') return 'unasked';
+  return permission.canAskAgain ? 'refused' : 'denied';
+}
+
+/** The position, from expo-location, in the foreground only. */
+export const deviceLocation: LocationSource = {
+  findObstacle: () => findObstacle().catch(() => 'switched-off'),
+  async requestPermission() {
+    await requestForegroundPermissionsAsync().catch(nothing);
+  },
+  recentFix: () =>
+    getLastKnownPositionAsync({ maxAge: RECENT_MS }).then(toFix, nothing),
+  newFix: () => getCurrentPositionAsync(options()).then(toFix, nothing),
+  follow(onFix, signal) {
+    const onTrouble = (): void => onFix(null);
+    watchPositionAsync(
+      options(),
+      (location) => onFix(toFix(location)),
+      onTrouble,
+    ).then((watch) => {
+      if (signal.aborted) watch.remove();
+      else signal.addEventListener('abort', () => watch.remove());
+    }, onTrouble);
+  },
+};

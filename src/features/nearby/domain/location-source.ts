@@ -1,0 +1,22 @@
+import type { Coordinates } from '@/core/geo';
+
+export interface Fix extends Coordinates {
+  /** The radius of doubt in metres. */
+  accuracy: number;
+}
+
+/** Why there can be no fix. `refused` may be asked again; `denied` may not. */
+export type LocationObstacle =
+  'unasked' | 'refused' | 'denied' | 'switched-off';
+
+/** The phone's location service. No call rejects. */
+export interface LocationSource {
+  /** What stands in the way, if anything. It never prompts. */
+  findObstacle(): Promise<LocationObstacle | null>;
+  requestPermission(): Promise<void>;
+  /** A fix that the phone already has and that is still recent. */
+  recentFix(): Promise<Fix | null>;
+  newFix(): Promise<Fix | null>;
+  /** Reports moves, and `null` on trouble, until `signal` aborts. */
+  follow(onFix: (fix: Fix | null) => void, signal: AbortSignal): void;
+}

@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { strings } from '@/core/strings';
+import { Button } from '@/core/ui/button';
+import { Message } from '@/core/ui/message';
+import { Shimmer } from '@/core/ui/shimmer';
+import type { LocationState } from '../domain/locator';
+import { useNearby } from './nearby-context';
+import { useOpenSettings } from './use-open-settings';
+
+interface LocationCardProps {
+  status: Exclude<LocationState['status'], 'located'>;
+  /** Other ways to find a stop. */
+  children: ReactNode;
+}
+
+/** Says why there is no position, and what the user can do about it. */
+export function LocationCard({
+  status,
+  children,
+}: LocationCardProps): ReactElement | null {
+  const { locator } = useNearby();
+  const openSettings = useOpenSettings();
+  const text = strings.nearby;
+
+  switch (status) {
+    case 'checking':
+      return null;
+    case 'locating':
+    case 'no-fix':
+      return (
+        <Message
+          {...(status === 'no-fix' ? text.noFix : { title: text.locating })}
+        >
+          <Shimmer label={text.locating} />
+          {children}
+        </Message>
+      );
+    case 'switched-off':
+      return (
+        <Message {...text.switchedOff}>
+          <Button
+            label={text.openSettings}
+            onPress={() => openSettings('location-switch')}
+          />
+          {children}
+        </Message>
+      );
+    case 'unasked':
+    case 'refused':
+    case 'denied':
+      return (
+        <Message
+          testID="permission-card"
+          title={(status === 'unasked' ? text.ask : text.denied).title}
+          detail={(status === 'unasked' ? text.ask : text.denied).detail}
+        >
+          {status !== 'unasked' && (
+            <Button label={text.openSettings} onPress={() => openSettings()} />
+          )}
+          {status !== 'denied' && (
+            <Button
+              kind={status === 'unasked' ? 'primary' : 'secondary'}
+              label={text.ask.allow}
+              onPress={() => void locator.askPermission()}
+            />
+          )}
+          {children}
+        </Message>
+      );
+  }
+}
