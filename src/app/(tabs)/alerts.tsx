@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { AlertsScreen } from '@/features/rail/presentation/alerts/alerts-screen';
+
+export { CrashScreen as ErrorBoundary } from '@/shell/crash-screen';
+
+export default function AlertsRoute(): ReactElement {
+  return <AlertsScreen />;
+}

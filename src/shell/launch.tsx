@@ -1,0 +1,44 @@
+import { router, usePathname } from 'expo-router';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useStore } from 'zustand';
+import { useShell } from './app-provider';
+import { asTabPath } from './last-tab';
+
+const IsLaunchingContext = createContext(false);
+
+/** True while Nearby might only be a stop on the way to the tab last used. */
+export const useIsLaunching = (): boolean => use(IsLaunchingContext);
+
+/** Opens a plain launch on the tab last used, and remembers each tab after. */
+export function ResumeLastTab({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const { lastTab } = useShell();
+  const path = usePathname();
+  const tab = useStore(lastTab.store, ({ value }) => value);
+  // A link starts at its own path, so it always wins.
+  const [isLaunching, setLaunching] = useState(path === '/');
+  if (isLaunching && (path !== '/' || tab === '/')) setLaunching(false);
+
+  useEffect(() => {
+    if (isLaunching && tab) router.replace(tab);
+  }, [isLaunching, tab]);
+
+  useEffect(() => {
+    const current = asTabPath(path);
+    if (current && !isLaunching) void lastTab.update(() => current);
+  }, [path, isLaunching, lastTab]);
+
+  return (
+    <IsLaunchingContext value={isLaunching}>{children}</IsLaunchingContext>
+  );
+}
