@@ -25,7 +25,7 @@ export const saved = {
   saveLabel: 'Save label',
   pickHint:
     'Pick the buses for this card. With none, it shows the three soonest.',
-  notRunning: 'not running now',
+  notRunning: 'Not running now',
   writeFailed: 'Your last change is not stored yet',
   writeFailedDetail: 'This phone’s storage may be full. The app keeps trying.',
   damagedItems: (count: number): string =>

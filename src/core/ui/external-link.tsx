@@ -23,6 +23,7 @@ export function ExternalLink({ url, ...row }: ExternalLinkProps): ReactElement {
     <ListRow
       {...row}
       role="link"
+      isQuiet
       glyph={ArrowUpRight}
       iconColor="blue"
       onPress={open}

@@ -10,6 +10,8 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
   glyph: Glyph;
   name: string;
   detail?: string;
+  /** Sets it in small type, for a credit. */
+  isQuiet?: boolean;
   color?: TextColor;
   iconColor?: TextColor;
 }
@@ -19,6 +21,7 @@ export function ListRow({
   glyph,
   name,
   detail,
+  isQuiet,
   color,
   iconColor = color,
   ...props
@@ -26,9 +29,14 @@ export function ListRow({
   return (
     <Touchable {...props} style={useStyles().row}>
       <Icon glyph={glyph} color={iconColor} />
-      <Text size="headline" color={color}>
+      <Text size={isQuiet ? 'caption' : 'headline'} color={color}>
         {name}
-        {detail ? <Text color="secondary">{` · ${detail}`}</Text> : null}
+        {detail ? (
+          <Text
+            size={isQuiet ? 'caption' : 'body'}
+            color="secondary"
+          >{` · ${detail}`}</Text>
+        ) : null}
       </Text>
     </Touchable>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { inkOn } from '@/core/theme/contrast';
+import { readableOn } from '@/core/theme/contrast';
 import { radius } from '@/core/theme/theme';
 import { CHIP_HEIGHT } from '@/core/ui/chip';
 import { Text } from '@/core/ui/text';
@@ -11,9 +11,10 @@ export function CodeBadge({ code }: { code: string }): ReactElement {
   const network = useRail().network();
   const colour =
     (network.line(code) ?? network.lineAt(code))?.colour ?? '#000000';
+  const { ground, ink } = readableOn(colour);
   return (
-    <View style={[styles.badge, { backgroundColor: colour }]}>
-      <Text size="caption" bold style={{ color: inkOn(colour) }}>
+    <View style={[styles.badge, { backgroundColor: ground }]}>
+      <Text size="caption" bold style={{ color: ink }}>
         {code}
       </Text>
     </View>

@@ -107,7 +107,7 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.s,
+    gap: 10,
   },
   badge: {
     minWidth: 68,
