@@ -30,6 +30,7 @@ export interface FakeFeed {
   fault: keyof typeof FAULTS | null;
   /** Services by stop code. Any other stop gets five that follow the clock. */
   services: Record<string, unknown[]>;
+  now(): number;
   requests: URL[];
   /** The stop codes whose arrivals were asked for, in order. */
   askedStops(): string[];
@@ -43,6 +44,7 @@ export function createFakeFeed(stops: unknown[] = madeUpStops(0)): FakeFeed {
     delayMs: 0,
     fault: null,
     services: {},
+    now: () => Date.now(),
     requests: [],
     askedStops: () =>
       feed.requests.flatMap((url) => url.searchParams.get('BusStopCode') ?? []),
@@ -60,7 +62,7 @@ export function createFakeFeed(stops: unknown[] = madeUpStops(0)): FakeFeed {
         return FAULTS[404];
       }
       const Services =
-        feed.services[BusStopCode] ?? numberedServices(5, Date.now());
+        feed.services[BusStopCode] ?? numberedServices(5, feed.now());
       return [200, JSON.stringify({ BusStopCode, Services })];
     },
   };

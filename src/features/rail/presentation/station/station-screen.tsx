@@ -41,7 +41,7 @@ export function StationScreen({
         {saveToggle}
       </TitleSlab>
       {isSample && <SampleTag detail={strings.sample.status} />}
-      <ScrollPage>
+      <ScrollPage testID="station-times">
         <StationBadges station={station} withCrowdNote />
         <LineStatusList {...useLineStatuses(lines)} />
         <SectionTitle>{text.title}</SectionTitle>
