@@ -22,7 +22,7 @@ if (!page.ok) {
   console.error(`${stopsPath} is not an array of LTA's stop rows.`);
   process.exit(1);
 }
-const data = { ...railNetwork(), stops: page.value.stops };
+const data = { ...railNetwork, stops: page.value.stops };
 const queries: LabelledQuery[] = JSON.parse(readFileSync(queriesPath, 'utf8'));
 
 const missed = queries.filter(

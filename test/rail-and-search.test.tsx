@@ -19,7 +19,7 @@ import {
 
 test('every station and line opens, and none counts down', async () => {
   await launch('/station/JUR', { env: SAMPLE });
-  for (const { id, name } of railNetwork().stations) {
+  for (const { id, name } of railNetwork.stations) {
     await act(async () => router.setParams({ id }));
     expect(screen.getByTestId('station-times')).toHaveTextContent(/Weekdays/);
     expect(screen.getByTestId('station-times')).not.toHaveTextContent(
@@ -28,7 +28,7 @@ test('every station and line opens, and none counts down', async () => {
     expect(screen.getAllByText(name)[0]).toBeVisible();
   }
   await open('/line/NSL');
-  for (const { code, segments } of railNetwork().lines) {
+  for (const { code, segments } of railNetwork.lines) {
     await act(async () => router.setParams({ code }));
     expect(idsOf('line-station-')).toEqual(
       segments.flatMap((part) => part.stationCodes),

@@ -12,7 +12,7 @@ type Middleware = (
 const FEED_PATHS = ['/BusStops', '/v3/BusArrival'];
 
 /** Forwards the two feed paths to LTA with the key, as browsers cannot. */
-export function feedProxy({ feed }: Settings): Middleware {
+export function feedProxy({ feed }: Pick<Settings, 'feed'>): Middleware {
   async function forward(pathAndQuery: string): Promise<[number, string]> {
     if (!feed?.key) return [503, ''];
     const reply = await fetch(feed.baseUrl + pathAndQuery, {

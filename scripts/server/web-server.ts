@@ -6,7 +6,7 @@ import { listen, type LoopbackServer } from './listen';
 /** Serves a web build, with the feed proxy beside it. */
 export function serveWebBuild(
   directory: string,
-  settings: Settings,
+  settings: Pick<Settings, 'feed'>,
   port?: number,
 ): Promise<LoopbackServer> {
   const proxy = feedProxy(settings);

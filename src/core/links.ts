@@ -10,11 +10,15 @@ export const openStation = (id: string): void =>
 export const openLine = (code: string): void =>
   router.navigate({ pathname: '/line/[code]', params: { code } });
 
-export const openSearch = (): void => router.navigate('/search');
+/** Closes any pages above the tabs, or a second set would open over them. */
+export const openTab = (path: '/' | '/search' | '/saved'): void =>
+  router.canDismiss() ? router.dismissTo(path) : router.navigate(path);
+
+export const openSearch = (): void => openTab('/search');
 
 export const openPrivacy = (): void => router.navigate('/privacy');
 
-export const goHome = (): void => router.dismissTo('/');
+export const goHome = (): void => openTab('/');
 
 /** Goes back, or to Nearby from a page that a link opened. */
 export const goBack = (): void =>

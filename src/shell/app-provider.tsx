@@ -1,3 +1,6 @@
+// A hot reload would stop the app and keep it, so this file remounts instead.
+// @refresh reset
+import { usePathname } from 'expo-router';
 import {
   useEffect,
   useMemo,
@@ -14,6 +17,7 @@ import { NearbyContext } from '@/features/nearby/presentation/nearby-context';
 import { RailContext } from '@/features/rail/presentation/rail-context';
 import { SavedContext } from '@/features/saved/presentation/saved-context';
 import { SearchContext } from '@/features/search/presentation/search-context';
+import { askEarly } from './ask-early';
 import { createApp, type App } from './create-app';
 
 interface ShellServices extends Pick<App, 'lastTab'> {
@@ -29,7 +33,12 @@ export function AppProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const [app, setApp] = useState(createApp);
+  const path = usePathname();
+  const [app, setApp] = useState(() => {
+    const launched = createApp();
+    askEarly(launched, path);
+    return launched;
+  });
   useEffect(() => app.stop, [app]);
 
   const shell = useMemo(

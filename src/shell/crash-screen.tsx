@@ -1,6 +1,7 @@
-import { router, type ErrorBoundaryProps } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { openTab } from '@/core/links';
 import { strings } from '@/core/strings';
 import { space, themedStyles } from '@/core/theme/theme';
 import { Button } from '@/core/ui/button';
@@ -9,7 +10,7 @@ import { Message } from '@/core/ui/message';
 /** Stands in for a screen that threw. It needs none of the app's services. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   function goToSaved(): void {
-    router.dismissTo('/saved');
+    openTab('/saved');
     void retry();
   }
 

@@ -27,7 +27,8 @@ import { createLocator } from '@/features/nearby/domain/locator';
 import type { NearbyServices } from '@/features/nearby/presentation/nearby-context';
 import { createLocalPushChannel } from '@/features/push/local-push-channel';
 import { noRailStatus } from '@/features/rail/data/no-status';
-import { railNetwork, trainServices } from '@/features/rail/data/reference';
+import { railNetwork } from '@/features/rail/data/reference';
+import { trainServices } from '@/features/rail/data/train-services';
 import { createSampleRailStatus } from '@/features/rail/data/sample-status';
 import { createAlerts } from '@/features/rail/domain/alerts';
 import { createCrowds } from '@/features/rail/domain/crowd';
@@ -126,8 +127,9 @@ export function createApp(): App {
       mapTilesUrl: settings.mapTilesUrl,
     },
     rail: {
-      network: railNetwork,
-      trainServices,
+      // As functions, so that the tables load only when a screen asks.
+      network: () => railNetwork,
+      trainServices: () => trainServices,
       crowds: createCrowds(railSource),
       alerts: createAlerts(railSource),
       isSample: settings.railSample,

@@ -30,5 +30,8 @@ export const pageStyles = StyleSheet.create({
   footer: { gap: space.s, paddingVertical: space.s },
 });
 
+/** Has FlashList draw a screenful in one pass, where it would take four. */
+export const SCREENFUL_AT_ONCE = { initialDrawBatchSize: 8 };
+
 /** Stops a FlashList from scrolling to follow a row whose place has changed. */
 export const NO_ANCHORING = { disabled: true };

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { wireBus, wireService } from '../../../../scripts/fake-feed/wire';
 import { parseArrivals, parseStopsPage } from './lta-replies';
 

@@ -64,7 +64,7 @@ test('the 30 s count from the start of a slow request', async () => {
 test('a late reply never overwrites a newer one', async () => {
   const { arrivals, requests, shown } = setUp();
   arrivals.watch(['a'], 'card');
-  await pass(2000);
+  await pass(4000);
   arrivals.watch(['a'], 'board');
   requests[1].answer(running('new'));
   await pass(10);

@@ -12,7 +12,10 @@ export type Watcher = 'board' | 'card';
  * How young a request must be to serve a new watcher. LTA updates every 20 s,
  * but a board always asks, unless a request has only just left.
  */
-const REUSE_MS: Record<Watcher, number> = { card: 20 * SECOND, board: SECOND };
+const REUSE_MS: Record<Watcher, number> = {
+  card: 20 * SECOND,
+  board: 3 * SECOND,
+};
 
 /** The asking that is going on for one stop. */
 export interface Poll {

@@ -20,7 +20,11 @@ import { Message } from '@/core/ui/message';
 import { RefreshButton } from '@/core/ui/refresh-button';
 import { SampleTag } from '@/core/ui/sample-tag';
 import { Screen } from '@/core/ui/screen';
-import { NO_ANCHORING, pageStyles } from '@/core/ui/scroll-page';
+import {
+  NO_ANCHORING,
+  pageStyles,
+  SCREENFUL_AT_ONCE,
+} from '@/core/ui/scroll-page';
 import { TitleSlab } from '@/core/ui/title-slab';
 import { usePullToRefresh } from '@/core/ui/use-pull-to-refresh';
 import { useBus, useStops } from '@/features/bus/presentation/bus-context';
@@ -118,6 +122,7 @@ export function NearbyScreen({ banner }: { banner: ReactNode }): ReactElement {
         maintainVisibleContentPosition={NO_ANCHORING}
         {...viewability}
         {...pull}
+        overrideProps={SCREENFUL_AT_ONCE}
       />
       {banner}
     </Screen>

@@ -3,9 +3,8 @@ import { lineStatuses } from '../domain/alerts';
 import { crowdAt } from '../domain/crowd';
 import { stationCodesOf } from '../domain/network';
 import { DAY_TYPES, serviceMinutes, timetableFor } from '../domain/timetable';
-import { railNetwork, trainServices } from './reference';
-
-const network = railNetwork();
+import { railNetwork as network } from './reference';
+import { trainServices } from './train-services';
 
 test('stations and lines agree, and each code is used once', () => {
   const codes = network.stations.flatMap((station) => station.codes);
@@ -24,7 +23,7 @@ test('stations and lines agree, and each code is used once', () => {
 
 test('every time is well formed, sourced, and first before last', () => {
   const publishers = network.credits.map(({ name }) => name);
-  for (const { at, line, kind, times, sources } of trainServices()) {
+  for (const { at, line, kind, times, sources } of trainServices) {
     expect(network.lineAt(at).code).toBe(line);
     expect(['main', 'short', 'connection', 'through']).toContain(kind);
     if (kind === 'main') expect(Object.keys(times)).toEqual(DAY_TYPES);
@@ -46,11 +45,11 @@ test('every train is shown under exactly one direction', () => {
       network
         .linesOf(station)
         .flatMap(
-          (line) => timetableFor(trainServices(), station, line).directions,
+          (line) => timetableFor(trainServices, station, line).directions,
         ),
     )
     .flatMap(({ main, extras }) => [main, ...extras]);
-  expect(shown).toHaveLength(trainServices().length);
+  expect(shown).toHaveLength(trainServices.length);
   expect(new Set(shown).size).toBe(shown.length);
 });
 

@@ -1,18 +1,5 @@
-// reference.test.ts checks that these files have the shapes claimed here.
-import {
-  createNetwork,
-  type RailNetwork,
-  type RailReference,
-} from '../domain/network';
-import type { TrainService } from '../domain/timetable';
+import { createNetwork, type RailReference } from '../domain/network';
 import network from './network.json';
-import trainTimes from './train-times.json';
 
-let loaded: RailNetwork | undefined;
-
-/** Lines and stations. Like the times, they cost nothing until first asked for. */
-export const railNetwork = (): RailNetwork =>
-  (loaded ??= createNetwork(network as RailReference));
-
-export const trainServices = (): TrainService[] =>
-  trainTimes as unknown as TrainService[];
+/** Lines and stations. reference.test.ts checks the file's shape. */
+export const railNetwork = createNetwork(network as RailReference);

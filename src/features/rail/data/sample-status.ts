@@ -24,7 +24,7 @@ const DISRUPTION = {
 } satisfies Partial<RailAlert>;
 
 const readings = (): CrowdReading[] =>
-  railNetwork().stations.flatMap(({ codes }) =>
+  railNetwork.stations.flatMap(({ codes }) =>
     codes.map((stationCode) => ({
       stationCode,
       level: LEVEL_BY_LINE_COUNT[codes.length] ?? 'high',
@@ -33,7 +33,7 @@ const readings = (): CrowdReading[] =>
   );
 
 const alerts = (): RailAlert[] =>
-  railNetwork().lines.map(({ code }) => ({
+  railNetwork.lines.map(({ code }) => ({
     id: `sample-${code}`,
     lineCode: code,
     status: 'normal',

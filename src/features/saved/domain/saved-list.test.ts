@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createStorage } from '@/core/storage';
 import { seededRandom } from '../../../../scripts/fake-feed/made-up-stops';
 import released from '../../../../test/fixtures/saved-v1.json';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { railNetwork } from '@/features/rail/data/reference';
 import { madeUpStops } from '../../../../scripts/fake-feed/made-up-stops';
 import { search } from './search';
@@ -17,7 +17,7 @@ const stops = [
   named('76161', 'Opp Blk 248', 'Simei Rise'),
   named('54261', 'AMK Hub'),
 ];
-const { lines, stations } = railNetwork();
+const { lines, stations } = railNetwork;
 const find = (query, filter = 'all', data = { lines, stations, stops }) =>
   search(query, filter, data)
     .flatMap(({ results }) => results)

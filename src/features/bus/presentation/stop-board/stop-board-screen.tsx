@@ -8,13 +8,18 @@ import { Button } from '@/core/ui/button';
 import { Message } from '@/core/ui/message';
 import { SampleTag } from '@/core/ui/sample-tag';
 import { Screen } from '@/core/ui/screen';
-import { pageStyles, ScrollPage } from '@/core/ui/scroll-page';
+import {
+  pageStyles,
+  ScrollPage,
+  SCREENFUL_AT_ONCE,
+} from '@/core/ui/scroll-page';
 import { Shimmer } from '@/core/ui/shimmer';
 import { Text } from '@/core/ui/text';
 import { TitleSlab } from '@/core/ui/title-slab';
 import { usePullToRefresh } from '@/core/ui/use-pull-to-refresh';
 import type { ServiceRow } from '../../domain/service-rows';
 import { useBus, useStopsByCode } from '../bus-context';
+import { DirectoryStatus } from '../directory-status';
 import { LtaCredit } from '../lta-credit';
 import { useArrivals, useWatchArrivals } from '../use-arrivals';
 import { BoardStatus } from './board-status';
@@ -106,9 +111,16 @@ export function StopBoardScreen({
             renderItem={renderRow}
             contentContainerStyle={pageStyles.list}
             {...pull}
+            overrideProps={SCREENFUL_AT_ONCE}
             ListFooterComponent={
               <View style={pageStyles.footer}>
-                {isOutOfService && <Message title={strings.bus.noService} />}
+                {/* LTA answers the same for a stop that does not exist. */}
+                {isOutOfService &&
+                  (stop ? (
+                    <Message title={strings.bus.noService} />
+                  ) : (
+                    <DirectoryStatus />
+                  ))}
                 {status === 'waiting' && rows.length === 0 && (
                   <Shimmer label={strings.bus.loadingTimes} />
                 )}

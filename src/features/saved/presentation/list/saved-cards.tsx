@@ -5,7 +5,11 @@ import {
   GestureDetector,
   GestureHandlerRootView,
 } from 'react-native-gesture-handler';
-import { NO_ANCHORING, pageStyles } from '@/core/ui/scroll-page';
+import {
+  NO_ANCHORING,
+  pageStyles,
+  SCREENFUL_AT_ONCE,
+} from '@/core/ui/scroll-page';
 import type { PullToRefresh } from '@/core/ui/use-pull-to-refresh';
 import { useWatchCards } from '@/features/bus/presentation/use-watch-cards';
 import type { SavedItem } from '../../domain/saved-item';
@@ -62,6 +66,7 @@ export function SavedCards({ items, pull }: SavedCardsProps): ReactElement {
             maintainVisibleContentPosition={NO_ANCHORING}
             {...viewability}
             {...pull}
+            overrideProps={SCREENFUL_AT_ONCE}
           />
           {lifted && <LiftedCard {...lifted} fingerY={fingerY} />}
         </View>

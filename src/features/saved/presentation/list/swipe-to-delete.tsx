@@ -45,7 +45,9 @@ export function SwipeToDelete({
   const styles = useStyles();
   const x = useSharedValue(0);
   const [swipedId, setSwipedId] = useState<string | null>(null);
-  useLayoutEffect(() => x.set(0), [itemId, x]);
+  useLayoutEffect(() => {
+    if (swipedId !== itemId) x.set(0);
+  }, [swipedId, itemId, x]);
 
   const gesture = useMemo(() => {
     function begin(): void {
