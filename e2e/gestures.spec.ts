@@ -64,6 +64,8 @@ test('a card is renamed and given its buses from its menu', async ({
   await page.goto('/saved');
   await tapButton(page, 'Options for Hotel Grand Pacific');
   await tapButton(page, 'Rename');
+  await expect(page.getByTestId('label-field')).toBeFocused();
+  await expect(page.getByRole('heading', { name: 'Rename' })).toBeInViewport();
   await page.getByTestId('label-field').fill(' <i>Home</i> ');
   await tapButton(page, 'Save label');
   await tapButton(page, 'Options for <i>Home</i>');

@@ -30,7 +30,7 @@ export const rail = {
     days: {
       weekday: 'Weekdays',
       saturday: 'Saturdays',
-      sunday_holiday: 'Sundays/holidays',
+      sunday_holiday: 'Sundays and holidays',
     },
     missing: 'Not available',
     daily: 'Daily',

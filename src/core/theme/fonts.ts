@@ -9,5 +9,5 @@ export const fontFamily = Platform.select({
 /** The user's text size, for sizing what must grow with the text. */
 export const textScale: number = PixelRatio.getFontScale();
 
-/** Phones apply the user's text size to fonts themselves. */
-export const fontSize = (points: number): number => points;
+/** Phones apply the user's text size to fonts themselves, and its limit. */
+export const fontSize = (points: number, _maxScale: number): number => points;

@@ -19,4 +19,5 @@ export const textScale: number =
   parseFloat(getComputedStyle(document.documentElement).fontSize) /
   DEFAULT_BROWSER_FONT_SIZE;
 
-export const fontSize = (points: number): number => points * textScale;
+export const fontSize = (points: number, maxScale: number): number =>
+  points * Math.min(textScale, maxScale);

@@ -27,6 +27,8 @@ interface SheetProps {
   layout?: 'fit' | 'tall' | 'canvas';
   /** Only Close and Back dismiss it, not a swipe or a tap outside. */
   isSticky?: boolean;
+  /** Runs once it has slid into place. */
+  onOpened?(): void;
   children: ReactNode;
 }
 
@@ -38,6 +40,7 @@ export function Sheet({
   subtitle,
   layout = 'fit',
   isSticky,
+  onOpened,
   children,
 }: SheetProps): ReactElement {
   const { sheets } = useCore();
@@ -77,6 +80,7 @@ export function Sheet({
         enableDynamicSizing={layout === 'fit'}
         enableContentPanningGesture={layout === 'fit'}
         enablePanDownToClose={!isSticky}
+        onChange={(index) => index === 0 && onOpened?.()}
         onClose={dismiss}
         backdropComponent={(props) => (
           <BottomSheetBackdrop

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { radius, space, usePalette } from '../theme/theme';
 import { Frosted } from './frosted';
 import { Row } from './row';
-import { textSizes } from './text';
+import { typeStyle } from './text';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -30,7 +30,7 @@ export function TextField({
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.secondary}
           {...props}
-          style={[textSizes.headline, styles.input, { color: colors.text }]}
+          style={[typeStyle('headline'), styles.input, { color: colors.text }]}
         />
         {after}
       </Row>

@@ -9,23 +9,44 @@ import { fontFamily, fontSize } from '../theme/fonts';
 import type { TextColor } from '../theme/palettes';
 import { usePalette } from '../theme/theme';
 
-const sized = (size: number, lineHeight: number): TextStyle => ({
-  fontFamily: fontFamily.regular,
-  fontSize: fontSize(size),
-  lineHeight: fontSize(lineHeight),
-});
+const MAX_SCALE = 2;
 
-export const textSizes = StyleSheet.create({
-  display: sized(28, 34),
-  title: sized(22, 27),
-  headline: sized(17, 22),
-  body: sized(15, 20),
-  caption: sized(13, 18),
-  small: sized(12, 16),
-});
+/** Font size and line height. */
+const SIZES = {
+  display: [28, 34],
+  title: [22, 27],
+  headline: [17, 22],
+  body: [15, 20],
+  caption: [13, 18],
+  small: [12, 16],
+} as const;
+
+type TextSize = keyof typeof SIZES;
+
+const typeStyles = new Map<string, TextStyle>();
+
+/** The style for a size, which grows with the user's setting up to `maxScale`. */
+export function typeStyle(size: TextSize, maxScale = MAX_SCALE): TextStyle {
+  const key = size + maxScale;
+  const [points, lineHeight] = SIZES[size];
+  const style =
+    typeStyles.get(key) ??
+    StyleSheet.create({
+      type: {
+        flexShrink: 1,
+        fontFamily: fontFamily.regular,
+        fontSize: fontSize(points, maxScale),
+        lineHeight: fontSize(lineHeight, maxScale),
+      },
+    }).type;
+  typeStyles.set(key, style);
+  return style;
+}
 
 export interface TextProps extends NativeTextProps {
-  size?: keyof typeof textSizes;
+  size?: TextSize;
+  /** Lower it for text that must fit a fixed space. */
+  maxFontSizeMultiplier?: number;
   color?: TextColor;
   bold?: boolean;
   /** Figures of equal width, so that a changing time does not jitter. */
@@ -37,17 +58,17 @@ export function Text({
   color = 'text',
   bold,
   tabular,
+  maxFontSizeMultiplier = MAX_SCALE,
   style,
   ...props
 }: TextProps): ReactElement {
   const colors = usePalette();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...props}
       style={[
-        textSizes[size],
-        styles.shrinkable,
+        typeStyle(size, maxFontSizeMultiplier),
         bold && styles.bold,
         tabular && styles.tabular,
         { color: colors[color] },
@@ -58,7 +79,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  shrinkable: { flexShrink: 1 },
   bold: { fontFamily: fontFamily.bold },
   tabular: { fontVariant: ['tabular-nums'] },
 });

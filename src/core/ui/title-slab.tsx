@@ -35,12 +35,12 @@ export function TitleSlab({
           role="heading"
           size={large ? 'display' : 'title'}
           bold
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={1.2}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text size="caption" color="secondary">
+          <Text size="caption" color="secondary" maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
         ) : null}

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import { useCore } from '@/core/core-context';
 import { strings } from '@/core/strings';
 import { dotted } from '@/core/strings/format';
@@ -17,6 +18,7 @@ export function RenameSheet({ item }: { item: SavedItem }): ReactElement {
   const { sheets } = useCore();
   const { name } = useItemNames(item);
   const [typed, setTyped] = useState(item.label ?? '');
+  const field = useRef<TextInput>(null);
   const parsed = parseLabel(typed);
   const text = strings.saved;
 
@@ -31,10 +33,13 @@ export function RenameSheet({ item }: { item: SavedItem }): ReactElement {
       title={text.rename}
       subtitle={dotted(name, item.kind === 'bus_stop' && item.refId)}
       layout="tall"
+      // Focusing a field that is still off screen would scroll the page to it.
+      onOpened={() => field.current?.focus()}
       // A stray swipe must not throw typed text away.
       isSticky={typed !== (item.label ?? '')}
     >
       <TextField
+        ref={field}
         testID="label-field"
         label={text.label}
         placeholder={name}
@@ -43,7 +48,6 @@ export function RenameSheet({ item }: { item: SavedItem }): ReactElement {
         onSubmitEditing={submit}
         submitBehavior="submit"
         returnKeyType="done"
-        autoFocus
         selectTextOnFocus
       />
       {parsed.isTooLong ? (
