@@ -110,3 +110,17 @@ test('Nearby follows a move, also after a visit to another tab', async ({
   await context.setGeolocation({ latitude: 1.29685, longitude: 103.85254 });
   await nearest.toBe('01012');
 });
+
+test('the browser’s Back keeps what the app knew, and its place', async ({
+  page,
+  feed,
+}) => {
+  await page.goto('/');
+  await expect(page.getByTestId('stop-card-01039')).toContainText('1 min');
+  feed.fault = 'hang';
+  await tapTab(page, 'Saved');
+  await expect(page).toHaveURL('/saved');
+  await page.goBack();
+  await expect(page.getByTestId('stop-card-01039')).toContainText('1 min');
+  await expect(page).toHaveURL('/');
+});

@@ -1,9 +1,9 @@
 // A hot reload would stop the app and keep it, so this file remounts instead.
 // @refresh reset
-import { usePathname } from 'expo-router';
 import {
   useEffect,
   useMemo,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -21,6 +21,8 @@ import { askEarly } from './ask-early';
 import { createApp, type App } from './create-app';
 
 interface ShellServices extends Pick<App, 'lastTab'> {
+  /** Reports the router's first path. Gives false on any later call. */
+  launchAt(path: string): boolean;
   eraseAllData(): Promise<void>;
 }
 
@@ -33,17 +35,19 @@ export function AppProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const path = usePathname();
-  const [app, setApp] = useState(() => {
-    const launched = createApp();
-    askEarly(launched, path);
-    return launched;
-  });
+  const [app, setApp] = useState(createApp);
+  const hasLaunched = useRef(false);
   useEffect(() => app.stop, [app]);
 
   const shell = useMemo(
     (): ShellServices => ({
       lastTab: app.lastTab,
+      launchAt(path) {
+        if (hasLaunched.current) return false;
+        hasLaunched.current = true;
+        askEarly(app, path);
+        return true;
+      },
       async eraseAllData() {
         const isErased = await app.erase();
         // A new app holds nothing of the old one in memory.

@@ -22,11 +22,13 @@ export function ResumeLastTab({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const { lastTab } = useShell();
+  const { lastTab, launchAt } = useShell();
   const path = usePathname();
   const tab = useStore(lastTab.store, ({ value }) => value);
   // A link starts at its own path, so it always wins.
-  const [isLaunching, setLaunching] = useState(path === '/');
+  const [isLaunching, setLaunching] = useState(
+    () => launchAt(path) && path === '/',
+  );
   if (isLaunching && (path !== '/' || tab === '/')) setLaunching(false);
 
   useEffect(() => {

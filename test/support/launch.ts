@@ -7,6 +7,7 @@ import {
 } from 'expo-router/testing-library';
 import { createFakeFeed, FAKE_KEY } from '../../scripts/fake-feed/fake-feed';
 import { readSettings } from '../../scripts/settings';
+import { AppProvider } from '../../src/shell/app-provider';
 import { phone } from './phone';
 import { storedList } from './saved-items';
 
@@ -48,7 +49,10 @@ export async function wait(ms = 300) {
 export async function launch(path = '/', { env = LIVE, saved = null } = {}) {
   phone.settings = readSettings(env);
   if (saved) phone.storage.set('saved', storedList(saved));
-  const app = renderRouter('./src/app', { initialUrl: path });
+  const app = renderRouter('./src/app', {
+    initialUrl: path,
+    wrapper: AppProvider,
+  });
   await wait(1000);
   return app;
 }
