@@ -1,4 +1,4 @@
-// Runs the Expo CLI without its calls home.
+// Runs the Expo CLI in offline mode, with telemetry off.
 import { spawn } from 'node:child_process';
 
 const args = process.argv.slice(2);

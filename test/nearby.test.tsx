@@ -140,3 +140,12 @@ test('sample mode is labelled, works from anywhere and fails on demand', async (
   expect(screen.queryByTestId('ad-banner')).toBeNull();
   expect(calls).toEqual([]);
 });
+
+test('a position from long ago is flagged at once on return', async () => {
+  await launch();
+  await setAppState('background');
+  jest.setSystemTime(Date.now() + 600_000);
+  phone.position = null;
+  await setAppState('active');
+  says('Showing where you last were');
+});

@@ -181,3 +181,13 @@ test('a launch opens the tab last used, and a link wins', async () => {
   expect(feed.askedStops()).toEqual([]);
   expect((await relaunch('/stop/01012')).getPathname()).toBe('/stop/01012');
 });
+
+test('a link that the router has yet to learn of also wins', async () => {
+  phone.storage.set('last-tab', '"/saved"');
+  jest
+    .spyOn(require('expo-linking'), 'getLinkingURL')
+    .mockReturnValue('sgcommute://stop/01012');
+  const app = await launch('/');
+  expect(app.getPathname()).not.toBe('/saved');
+  expect(feed.askedStops()[0]).toBe('01012');
+});

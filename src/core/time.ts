@@ -23,11 +23,10 @@ const singaporeStamp = (time: number): string =>
   new Date(time + SINGAPORE_OFFSET).toISOString().slice(0, 19);
 
 /** Singapore's time of day, such as `08:14:32`. */
-export const formatTime = (time: number): string =>
-  singaporeStamp(time).slice(11);
+const formatTime = (time: number): string => singaporeStamp(time).slice(11);
 
 /** Singapore's date, such as `2027-01-06`. */
-export const singaporeDate = (time: number): string =>
+const singaporeDate = (time: number): string =>
   singaporeStamp(time).slice(0, 10);
 
 /** A `YYYY-MM-DD` date in words, such as `6 Jan 2027`. */

@@ -1,7 +1,7 @@
 import { createPreference, type Preference } from '@/core/preference';
 import type { Storage } from '@/core/storage';
 
-export const TAB_PATHS = ['/', '/search', '/saved', '/alerts'] as const;
+const TAB_PATHS = ['/', '/search', '/saved', '/alerts'] as const;
 
 export type TabPath = (typeof TAB_PATHS)[number];
 

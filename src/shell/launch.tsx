@@ -1,3 +1,4 @@
+import { getLinkingURL } from 'expo-linking';
 import { router, usePathname } from 'expo-router';
 import {
   createContext,
@@ -10,6 +11,12 @@ import {
 import { useStore } from 'zustand';
 import { useShell } from './app-provider';
 import { asTabPath } from './last-tab';
+
+/** The path of the link that opened the app. Android's router learns it late. */
+function linkedPath(): string | undefined {
+  const [, path] = getLinkingURL()?.match(/^sgcommute:\/*([^?#]*)/) ?? [];
+  return path ? `/${path}` : undefined;
+}
 
 const IsLaunchingContext = createContext(false);
 
@@ -26,9 +33,10 @@ export function ResumeLastTab({
   const path = usePathname();
   const tab = useStore(lastTab.store, ({ value }) => value);
   // A link starts at its own path, so it always wins.
-  const [isLaunching, setLaunching] = useState(
-    () => launchAt(path) && path === '/',
-  );
+  const [isLaunching, setLaunching] = useState(() => {
+    const launchPath = linkedPath() ?? path;
+    return launchAt(launchPath) && launchPath === '/';
+  });
   if (isLaunching && (path !== '/' || tab === '/')) setLaunching(false);
 
   useEffect(() => {

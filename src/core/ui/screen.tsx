@@ -1,6 +1,6 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../core-context';
 import { strings } from '../strings';
@@ -12,15 +12,21 @@ import { Text } from './text';
 interface ScreenProps {
   /** Set on a tab's screen, where the tab bar clears the home bar for it. */
   isTab?: boolean;
+  /** Keeps the content above the keyboard, which edge-to-edge Android does not. */
+  hasField?: boolean;
   children: ReactNode;
 }
 
 /** A page clear of the system bars, with the Offline banner on top. */
-export function Screen({ isTab, children }: ScreenProps): ReactElement {
+export function Screen({
+  isTab,
+  hasField,
+  children,
+}: ScreenProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const isOnline = useIsOnline();
-  return (
+  const page = (
     <View
       style={[
         styles.screen,
@@ -37,6 +43,12 @@ export function Screen({ isTab, children }: ScreenProps): ReactElement {
       )}
       {children}
     </View>
+  );
+  if (!hasField) return page;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {page}
+    </KeyboardAvoidingView>
   );
 }
 

@@ -123,3 +123,13 @@ test('stops that nobody watches are forgotten', async () => {
   await pass(400_000);
   expect([...arrivals.store.getState().keys()]).toEqual(['a']);
 });
+
+test('a reply that waited out a suspension is not taken as fresh', async () => {
+  const { arrivals, requests, shown } = setUp();
+  arrivals.watch(['a'], 'board');
+  jest.setSystemTime(Date.now() + 600_000);
+  requests[0].answer(running('1'));
+  await pass(0);
+  expect(shown('a')).toBeUndefined();
+  expect(requests).toHaveLength(2);
+});

@@ -8,7 +8,7 @@ import type { Result } from '@/core/result';
 import { ageOf } from '@/core/time';
 import type { BusArrival } from './bus-arrival';
 import type { BusDataSource } from './bus-data-source';
-import { REPLY_LIFETIME_MS, type StopArrivals } from './freshness';
+import { LIVE_MS, REPLY_LIFETIME_MS, type StopArrivals } from './freshness';
 import {
   canReuse,
   isWatched,
@@ -54,7 +54,8 @@ export function createArrivals(
     const wasDoubted = poll.doubtedAt !== null;
     poll.doubtedAt = null;
 
-    if (!result.ok) {
+    // A reply that waited out a suspended app is older than it looks.
+    if (!result.ok || now - poll.askedAt > LIVE_MS) {
       poll.failures += 1;
       return publish(code, { reply, hasFailed: true });
     }

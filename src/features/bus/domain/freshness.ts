@@ -5,7 +5,7 @@ import type { BusArrival } from './bus-arrival';
 export const REPLY_LIFETIME_MS = 5 * MINUTE;
 
 /** A refresh and its time limit fit in this, so an older reply missed one. */
-const LIVE_MS = 45 * SECOND;
+export const LIVE_MS = 45 * SECOND;
 
 export interface Reply {
   services: BusArrival[];

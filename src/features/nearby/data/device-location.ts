@@ -8,14 +8,12 @@ import {
   watchPositionAsync,
   type LocationObject,
 } from 'expo-location';
-import { MINUTE } from '@/core/time';
-import type {
-  Fix,
-  LocationObstacle,
-  LocationSource,
+import {
+  RECENT_FIX_MS,
+  type Fix,
+  type LocationObstacle,
+  type LocationSource,
 } from '../domain/location-source';
-
-const RECENT_MS = 2 * MINUTE;
 
 const options = () => ({
   accuracy: Accuracy.High,
@@ -54,7 +52,7 @@ export const deviceLocation: LocationSource = {
     await requestForegroundPermissionsAsync().catch(nothing);
   },
   recentFix: () =>
-    getLastKnownPositionAsync({ maxAge: RECENT_MS }).then(toFix, nothing),
+    getLastKnownPositionAsync({ maxAge: RECENT_FIX_MS }).then(toFix, nothing),
   newFix: () => getCurrentPositionAsync(options()).then(toFix, nothing),
   follow(onFix, signal) {
     const onTrouble = (): void => onFix(null);

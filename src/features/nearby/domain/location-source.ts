@@ -1,4 +1,8 @@
 import type { Coordinates } from '@/core/geo';
+import { MINUTE } from '@/core/time';
+
+/** A position is good enough to sort by, unannounced, for this long. */
+export const RECENT_FIX_MS = 2 * MINUTE;
 
 export interface Fix extends Coordinates {
   /** The radius of doubt in metres. */

@@ -1,8 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceStatusStore } from '@/core/device-status';
 import { distanceBetween } from '@/core/geo';
-import { SECOND } from '@/core/time';
-import type { Fix, LocationObstacle, LocationSource } from './location-source';
+import { ageOf, SECOND } from '@/core/time';
+import {
+  RECENT_FIX_MS,
+  type Fix,
+  type LocationObstacle,
+  type LocationSource,
+} from './location-source';
 
 const RESORT_AFTER_M = 100;
 const APPROXIMATE_BEYOND_M = 200;
@@ -33,6 +38,7 @@ export function createLocator(
   const store = createStore<LocationState>(() => ({ status: 'checking' }));
   let session: AbortController | null = null;
   let isStarted = false;
+  let followedUntil = -Infinity;
 
   async function locate(signal: AbortSignal): Promise<void> {
     const set = (state: LocationState): void => {
@@ -47,7 +53,11 @@ export function createLocator(
       return obstacle !== null;
     }
     if ((await isBlocked()) || signal.aborted) return;
-    if (store.getState().status !== 'located') set({ status: 'locating' });
+    const known = store.getState();
+    if (known.status !== 'located') set({ status: 'locating' });
+    else if (ageOf(followedUntil, Date.now()) > RECENT_FIX_MS) {
+      set({ ...known, isOutdated: true });
+    }
 
     let hasNewFix = false;
     const patience = setTimeout(() => {
@@ -55,7 +65,10 @@ export function createLocator(
       if (state.status === 'located') set({ ...state, isOutdated: true });
       else if (state.status === 'locating') set({ status: 'no-fix' });
     }, PATIENCE_MS);
-    signal.addEventListener('abort', () => clearTimeout(patience));
+    signal.addEventListener('abort', () => {
+      clearTimeout(patience);
+      if (hasNewFix) followedUntil = Date.now();
+    });
 
     // The first new fix always counts. Later ones re-sort the list only after
     // a real move, so that cards do not swap places under a thumb.
