@@ -1,12 +1,10 @@
-// expo-router's own entry, with the app's services above the router. The router
-// can remount its root layout, as on the browser's Back, and they must outlive it.
 import '@expo/metro-runtime';
-import { App as Router } from 'expo-router/build/qualified-entry';
+import { ctx } from 'expo-router/_ctx';
 import { renderRootComponent } from 'expo-router/build/renderRootComponent';
-import { AppProvider } from '@/shell/app-provider';
+import { Root } from '@/shell/root';
+import { startApp } from '@/shell/running-app';
 
-renderRootComponent(() => (
-  <AppProvider>
-    <Router />
-  </AppProvider>
-));
+// Outside React, which may throw a first render away and would start it twice.
+const running = startApp();
+
+renderRootComponent(() => <Root running={running} routes={ctx} />);

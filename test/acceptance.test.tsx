@@ -6,6 +6,7 @@ import {
   feed,
   idsOf,
   launch,
+  pathname,
   open,
   relaunch,
   rows,
@@ -52,22 +53,22 @@ test('1. Fresh install, online, location granted', async () => {
 
 test('2. Location denied', async () => {
   phone.permission = { status: 'denied', granted: false, canAskAgain: false };
-  const app = await launch();
+  await launch();
 
   expect(screen.getByTestId('permission-card')).toHaveTextContent(
     /Open settings/,
   );
   await tap('Search instead');
-  expect(app.getPathname()).toBe('/search');
+  expect(pathname()).toBe('/search');
 });
 
 test('3. Search for a stop by code', async () => {
-  const app = await launch('/search');
+  await launch('/search');
   await type('search-field', '01012');
 
   expect(idsOf('search-result-')[0]).toBe('01012');
   await tap(screen.getByTestId('search-result-01012'));
-  expect(app.getPathname()).toBe('/stop/01012');
+  expect(pathname()).toBe('/stop/01012');
   expect(rows('service-row')).toHaveLength(5);
 });
 
@@ -83,13 +84,13 @@ test('4. Search for a line', async () => {
 });
 
 test('5. Save and reopen a stop', async () => {
-  const app = await launch('/stop/01012');
+  await launch('/stop/01012');
   await tap(screen.getByTestId('save-toggle'));
   await open('/saved');
   expect(cardOf('01012')).toHaveTextContent(/Hotel Grand Pacific/);
 
   await tap(cardButtonOf('01012'));
-  expect(app.getPathname()).toBe('/stop/01012');
+  expect(pathname()).toBe('/stop/01012');
 });
 
 test('6. Reorder and delete saved items', async () => {

@@ -5,6 +5,7 @@ import {
   feed,
   idsOf,
   launch,
+  pathname,
   moveTo,
   pullToRefresh,
   rows,
@@ -98,7 +99,7 @@ test('the list waits for neither a slow fix nor a broken map', async () => {
 });
 
 test('the map opens full height, and a pin opens its board', async () => {
-  const app = await launch();
+  await launch();
   const press = async (lngLat) => {
     await wait(1000);
     fireEvent(screen.getByTestId('native-map'), 'press', {
@@ -109,7 +110,7 @@ test('the map opens full height, and a pin opens its board', async () => {
   await press([103.9, 1.4]);
   expect(screen.getByTestId('map-full')).toBeVisible();
   await press([BUGIS.longitude, BUGIS.latitude]);
-  expect(app.getPathname()).toBe('/stop/01039');
+  expect(pathname()).toBe('/stop/01039');
   expect(screen.queryByTestId('sheet')).toBeNull();
 });
 

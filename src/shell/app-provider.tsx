@@ -1,69 +1,27 @@
-// A hot reload would stop the app and keep it, so this file remounts instead.
-// @refresh reset
-import {
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { CoreContext } from '@/core/core-context';
-import { createServiceContext } from '@/core/service-context';
-import { strings } from '@/core/strings';
 import { AdsContext } from '@/features/ads/ad-banner';
 import { BusContext } from '@/features/bus/presentation/bus-context';
 import { NearbyContext } from '@/features/nearby/presentation/nearby-context';
 import { RailContext } from '@/features/rail/presentation/rail-context';
 import { SavedContext } from '@/features/saved/presentation/saved-context';
 import { SearchContext } from '@/features/search/presentation/search-context';
-import { askEarly } from './ask-early';
-import { createApp, type App } from './create-app';
+import { RunningAppContext, type RunningApp } from './running-app';
 
-interface ShellServices extends Pick<App, 'lastTab'> {
-  /** Reports the router's first path. Gives false on any later call. */
-  launchAt(path: string): boolean;
-  eraseAllData(): Promise<void>;
+interface AppProviderProps {
+  running: RunningApp;
+  children: ReactNode;
 }
 
-const [ShellContext, useShell] = createServiceContext<ShellServices>('Shell');
-export { useShell };
-
-/** Builds the app, and hands each feature its services. */
+/** Hands each feature its services. */
 export function AppProvider({
+  running,
   children,
-}: {
-  children: ReactNode;
-}): ReactElement {
-  const [app, setApp] = useState(createApp);
-  const hasLaunched = useRef(false);
-  useEffect(() => app.stop, [app]);
-
-  const shell = useMemo(
-    (): ShellServices => ({
-      lastTab: app.lastTab,
-      launchAt(path) {
-        if (hasLaunched.current) return false;
-        hasLaunched.current = true;
-        askEarly(app, path);
-        return true;
-      },
-      async eraseAllData() {
-        const isErased = await app.erase();
-        // A new app holds nothing of the old one in memory.
-        const next = createApp();
-        next.core.notices.show({
-          topic: 'erase',
-          text: isErased ? strings.about.erased : strings.about.eraseFailed,
-        });
-        setApp(next);
-      },
-    }),
-    [app],
-  );
-
+}: AppProviderProps): ReactElement {
+  const app = useStore(running.store);
   return (
-    <ShellContext value={shell}>
+    <RunningAppContext value={running}>
       <CoreContext value={app.core}>
         <BusContext value={app.bus}>
           <NearbyContext value={app.nearby}>
@@ -77,6 +35,6 @@ export function AppProvider({
           </NearbyContext>
         </BusContext>
       </CoreContext>
-    </ShellContext>
+    </RunningAppContext>
   );
 }

@@ -1,5 +1,9 @@
+import { usePathname } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { asTabPath } from './last-tab';
+import { useRunningApp } from './running-app';
 import { TabBar } from './tab-bar';
 
 const NO_HEADER = { headerShown: false };
@@ -7,5 +11,22 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 /** The four tabs. Each is built when it is first opened. */
 export function TabNavigator(): ReactElement {
-  return <Tabs screenOptions={NO_HEADER} tabBar={renderTabBar} />;
+  return (
+    <>
+      <Tabs screenOptions={NO_HEADER} tabBar={renderTabBar} />
+      <RememberTab />
+    </>
+  );
+}
+
+/** Stores the tab in view, for the next launch to open on. */
+function RememberTab(): null {
+  const { lastTab } = useStore(useRunningApp().store);
+  const tab = asTabPath(usePathname());
+  useEffect(() => {
+    if (tab && tab !== lastTab.store.getState().value) {
+      void lastTab.update(() => tab);
+    }
+  }, [tab, lastTab]);
+  return null;
 }

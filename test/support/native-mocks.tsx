@@ -31,11 +31,25 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   ...jest.requireActual('expo-constants'),
   default: {
+    executionEnvironment: 'bare',
     get expoConfig() {
-      return { slug: 'app', version: '1.2.3', extra: mockPhone.settings };
+      return {
+        slug: 'app',
+        scheme: 'sgcommute',
+        version: '1.2.3',
+        extra: mockPhone.settings,
+      };
     },
   },
 }));
+
+// The router reads the launch link from Expo on iOS, and React Native on Android.
+jest.mock('../../node_modules/expo-linking/build/ExpoLinking', () => ({
+  getLinkingURL: () => mockPhone.link,
+}));
+beforeEach(() => {
+  require('react-native').Linking.getInitialURL = async () => mockPhone.link;
+});
 
 jest.mock('expo-crypto', () => ({
   randomUUID: require('node:crypto').randomUUID,

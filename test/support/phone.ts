@@ -4,6 +4,8 @@ export const BUGIS = { latitude: 1.29821, longitude: 103.85549, accuracy: 10 };
 
 const newPhone = () => ({
   settings: {} as object,
+  /** The link that opened the app. */
+  link: null as string | null,
   storage: new Map<string, string>(),
   failsToWrite: (_key: string) => false,
   failsToRead: (_key: string) => false,

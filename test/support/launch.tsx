@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
+import { store } from 'expo-router/build/global-state/router-store';
 import {
   act,
   fireEvent,
-  renderRouter,
+  getMockContext,
+  render,
   screen,
 } from 'expo-router/testing-library';
 import { createFakeFeed, FAKE_KEY } from '../../scripts/fake-feed/fake-feed';
 import { readSettings } from '../../scripts/settings';
-import { AppProvider } from '../../src/shell/app-provider';
+import { Root } from '../../src/shell/root';
+import { startApp } from '../../src/shell/running-app';
 import { phone } from './phone';
 import { storedList } from './saved-items';
 
@@ -22,6 +25,8 @@ export const SAMPLE = {};
 /** What answers the app's `fetch`, and every call that it got. */
 export let feed = createFakeFeed();
 export let calls: { url: string; init: RequestInit }[] = [];
+
+let running;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: START });
@@ -49,16 +54,22 @@ export async function wait(ms = 300) {
 export async function launch(path = '/', { env = LIVE, saved = null } = {}) {
   phone.settings = readSettings(env);
   if (saved) phone.storage.set('saved', storedList(saved));
-  const app = renderRouter('./src/app', {
-    initialUrl: path,
-    wrapper: AppProvider,
-  });
+  phone.link = path === '/' ? null : `sgcommute:/${path}`;
+  running = startApp();
+  render(<Root running={running} routes={getMockContext('./src/app')} />);
   await wait(1000);
-  return app;
 }
+
+function kill() {
+  running?.store.getState().stop();
+}
+afterEach(kill);
+
+export const pathname = () => store.getRouteInfo().pathname;
 
 export async function relaunch(path = '/', options = {}) {
   screen.unmount();
+  kill();
   return launch(path, options);
 }
 

@@ -1,0 +1,36 @@
+import { ExpoRoot } from 'expo-router';
+import {
+  useEffect,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+} from 'react';
+import { AppProvider } from './app-provider';
+import { askEarly } from './ask-early';
+import { findFirstPath } from './first-path';
+import type { RunningApp } from './running-app';
+
+interface RootProps {
+  running: RunningApp;
+  routes: ComponentProps<typeof ExpoRoot>['context'];
+}
+
+/** Starts the router on the first screen, so that no other is built on the way. */
+export function Root({ running, routes }: RootProps): ReactElement | null {
+  const [firstPath, setFirstPath] = useState<string>();
+
+  useEffect(() => {
+    const app = running.store.getState();
+    void findFirstPath(app.lastTab).then(async (path) => {
+      await askEarly(app, path);
+      setFirstPath(path);
+    });
+  }, [running]);
+
+  if (!firstPath) return null;
+  return (
+    <AppProvider running={running}>
+      <ExpoRoot context={routes} location={firstPath} />
+    </AppProvider>
+  );
+}
