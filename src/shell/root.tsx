@@ -4,7 +4,10 @@ import {
   useState,
   type ComponentProps,
   type ReactElement,
+  type ReactNode,
 } from 'react';
+import { useColorScheme } from 'react-native';
+import { SchemeContext } from '@/core/theme/theme';
 import { AppProvider } from './app-provider';
 import { askEarly } from './ask-early';
 import { findFirstPath } from './first-path';
@@ -30,7 +33,14 @@ export function Root({ running, routes }: RootProps): ReactElement | null {
   if (!firstPath) return null;
   return (
     <AppProvider running={running}>
-      <ExpoRoot context={routes} location={firstPath} />
+      <SystemScheme>
+        <ExpoRoot context={routes} location={firstPath} />
+      </SystemScheme>
     </AppProvider>
   );
+}
+
+function SystemScheme({ children }: { children: ReactNode }): ReactElement {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return <SchemeContext value={scheme}>{children}</SchemeContext>;
 }

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { palettes, type Palette, type Scheme } from './palettes';
 
 export const space = { xs: 4, s: 8, m: 12, side: 14, l: 24 } as const;
@@ -10,9 +11,10 @@ export const TAB_BAR_HEIGHT = 56;
 /** On a wide window the app stays a phone-sized column. */
 export const COLUMN_WIDTH = 560;
 
-export function useScheme(): Scheme {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
-}
+/** One listener at the root serves every text and icon. */
+export const SchemeContext = createContext<Scheme>('light');
+
+export const useScheme = (): Scheme => use(SchemeContext);
 
 export function usePalette(): Palette {
   return palettes[useScheme()];

@@ -1,10 +1,17 @@
-import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type ComponentType } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import type { TextColor } from '../theme/palettes';
 import { usePalette } from '../theme/theme';
 
-export type Glyph = LucideIcon;
+export interface GlyphProps {
+  size: number;
+  color: string;
+  fill: string;
+  style: ViewStyle;
+}
+
+/** A Lucide icon, or one of `row-glyphs.tsx`. */
+export type Glyph = ComponentType<GlyphProps>;
 
 export interface IconProps {
   glyph: Glyph;
@@ -14,12 +21,12 @@ export interface IconProps {
 }
 
 /** A decorative icon: whatever holds it carries the spoken label. */
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: Shape,
   size = 20,
   color = 'text',
   filled,
-}: IconProps): ReactElement {
+}: IconProps) {
   const ink = usePalette()[color];
   return (
     <Shape
@@ -29,6 +36,6 @@ export function Icon({
       style={styles.icon}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

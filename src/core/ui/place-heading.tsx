@@ -1,10 +1,10 @@
-import BusFront from 'lucide-react-native/icons/bus-front';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { space, themedStyles } from '../theme/theme';
 import { Icon } from './icon';
 import { Row } from './row';
+import { Bus } from './row-glyphs';
 import { Text } from './text';
 
 interface PlaceHeadingProps {
@@ -26,7 +26,7 @@ export function PlaceHeading({
     <Row gap={space.m}>
       <View style={[styles.badge, styles[mode]]}>
         {mode === 'bus' ? (
-          <Icon glyph={BusFront} color="green" />
+          <Icon glyph={Bus} color="green" />
         ) : (
           <Icon glyph={TrainFront} color="blue" />
         )}

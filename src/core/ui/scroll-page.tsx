@@ -25,13 +25,5 @@ export function ScrollPage(props: ScrollViewProps): ReactElement {
 
 export const pageStyles = StyleSheet.create({
   content: { gap: space.s, padding: space.side, paddingTop: 0 },
-  /** For a FlashList, whose rows space themselves. */
-  list: { paddingHorizontal: space.side },
   footer: { gap: space.s, paddingVertical: space.s },
 });
-
-/** Has FlashList draw a screenful in one pass, where it would take four. */
-export const SCREENFUL_AT_ONCE = { initialDrawBatchSize: 8 };
-
-/** Stops a FlashList from scrolling to follow a row whose place has changed. */
-export const NO_ANCHORING = { disabled: true };

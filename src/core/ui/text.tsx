@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import { fontFamily, fontSize } from '../theme/fonts';
 import type { TextColor } from '../theme/palettes';
-import { usePalette } from '../theme/theme';
+import { themedStyles } from '../theme/theme';
 
 const MAX_SCALE = 2;
 
@@ -62,7 +62,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const colors = usePalette();
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontSizeMultiplier}
@@ -71,12 +71,18 @@ export function Text({
         typeStyle(size, maxFontSizeMultiplier),
         bold && styles.bold,
         tabular && styles.tabular,
-        { color: colors[color] },
+        inks[color],
         style,
       ]}
     />
   );
 }
+
+const useInks = themedStyles((colors) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   bold: { fontFamily: fontFamily.bold },

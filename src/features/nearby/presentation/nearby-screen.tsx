@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
 import {
   useCallback,
@@ -16,15 +15,11 @@ import { space } from '@/core/theme/theme';
 import { Button } from '@/core/ui/button';
 import { Callout } from '@/core/ui/callout';
 import { InfoButton } from '@/core/ui/info-button';
+import { List } from '@/core/ui/list';
 import { Message } from '@/core/ui/message';
 import { RefreshButton } from '@/core/ui/refresh-button';
 import { SampleTag } from '@/core/ui/sample-tag';
 import { Screen } from '@/core/ui/screen';
-import {
-  NO_ANCHORING,
-  pageStyles,
-  SCREENFUL_AT_ONCE,
-} from '@/core/ui/scroll-page';
 import { TitleSlab } from '@/core/ui/title-slab';
 import { usePullToRefresh } from '@/core/ui/use-pull-to-refresh';
 import { useBus, useStops } from '@/features/bus/presentation/bus-context';
@@ -112,17 +107,14 @@ export function NearbyScreen({ banner }: { banner: ReactNode }): ReactElement {
         <InfoButton />
       </TitleSlab>
       {isSample && <SampleTag detail={strings.sample.times} />}
-      <FlashList
+      <List
         testID="nearby-list"
         data={list}
         keyExtractor={keyOf}
         renderItem={renderCard}
         ListHeaderComponent={header}
-        contentContainerStyle={pageStyles.list}
-        maintainVisibleContentPosition={NO_ANCHORING}
         {...viewability}
         {...pull}
-        overrideProps={SCREENFUL_AT_ONCE}
       />
       {banner}
     </Screen>

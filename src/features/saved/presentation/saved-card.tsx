@@ -1,4 +1,3 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCore } from '@/core/core-context';
@@ -8,6 +7,7 @@ import { space } from '@/core/theme/theme';
 import { Button } from '@/core/ui/button';
 import { Card } from '@/core/ui/card';
 import { IconButton } from '@/core/ui/icon-button';
+import { More } from '@/core/ui/row-glyphs';
 import { Touchable } from '@/core/ui/touchable';
 import {
   useBus,
@@ -72,7 +72,7 @@ export const SavedCard = memo(function SavedCard({
       <View style={styles.menu}>
         <IconButton
           plain
-          glyph={Ellipsis}
+          glyph={More}
           color="secondary"
           label={strings.saved.menu(title)}
           onPress={onTap(() =>

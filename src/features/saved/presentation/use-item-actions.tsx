@@ -1,10 +1,10 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import BusFront from 'lucide-react-native/icons/bus-front';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCore } from '@/core/core-context';
 import type { Glyph } from '@/core/ui/icon';
+import { Bus } from '@/core/ui/row-glyphs';
 import type { SavedItem } from '../domain/saved-item';
 import { MyBusesSheet } from './my-buses-sheet';
 import { RenameSheet } from './rename-sheet';
@@ -42,7 +42,7 @@ export function useItemActions({
     },
     item.kind === 'bus_stop' && {
       name: 'myBuses',
-      glyph: BusFront,
+      glyph: Bus,
       run: () => sheets.open(<MyBusesSheet item={item} />),
     },
     index > 0 && {

@@ -1,14 +1,14 @@
-import BusFront from 'lucide-react-native/icons/bus-front';
 import Route from 'lucide-react-native/icons/route';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import { memo } from 'react';
 import { openLine, openStation, openStop } from '@/core/links';
 import { dotted } from '@/core/strings/format';
 import { ListRow } from '@/core/ui/list-row';
+import { Bus } from '@/core/ui/row-glyphs';
 import type { SearchResult } from '../domain/search';
 
 const KINDS = {
-  stop: { glyph: BusFront, iconColor: 'green', open: openStop },
+  stop: { glyph: Bus, iconColor: 'green', open: openStop },
   station: { glyph: TrainFront, iconColor: 'blue', open: openStation },
   line: { glyph: Route, iconColor: 'blue', open: openLine },
 } as const;

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
   useEffect,
@@ -12,8 +12,9 @@ import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 import { strings } from '@/core/strings';
 import { collapseSpaces } from '@/core/text';
+import { List } from '@/core/ui/list';
 import { Screen } from '@/core/ui/screen';
-import { NO_ANCHORING, pageStyles } from '@/core/ui/scroll-page';
+import { pageStyles } from '@/core/ui/scroll-page';
 import { SectionTitle } from '@/core/ui/section-title';
 import { Segmented } from '@/core/ui/segmented';
 import { TitleSlab } from '@/core/ui/title-slab';
@@ -94,7 +95,7 @@ export function SearchScreen({ banner }: { banner: ReactNode }): ReactElement {
           onChange={setFilter}
         />
       </View>
-      <FlashList
+      <List
         ref={list}
         testID="search-results"
         data={rows}
@@ -110,8 +111,6 @@ export function SearchScreen({ banner }: { banner: ReactNode }): ReactElement {
             />
           </View>
         }
-        contentContainerStyle={pageStyles.list}
-        maintainVisibleContentPosition={NO_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />

@@ -1,4 +1,3 @@
-import Accessibility from 'lucide-react-native/icons/accessibility';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '@/core/strings';
@@ -6,6 +5,7 @@ import { textScale } from '@/core/theme/fonts';
 import type { TextColor } from '@/core/theme/palettes';
 import { Icon } from '@/core/ui/icon';
 import { Row } from '@/core/ui/row';
+import { Wheelchair } from '@/core/ui/row-glyphs';
 import { Text } from '@/core/ui/text';
 import type { Load, NextBus } from '../../domain/bus-arrival';
 import { formatMinutes } from '../minutes';
@@ -67,7 +67,7 @@ export const BusCell = memo(function BusCell({
       )}
       <Row gap={3}>
         {bus.wheelchair && (
-          <Icon glyph={Accessibility} size={12} color="secondary" />
+          <Icon glyph={Wheelchair} size={12} color="secondary" />
         )}
         {bus.type && (
           <Text size="small" color="secondary">

@@ -1,18 +1,15 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { goBack, openSearch } from '@/core/links';
 import { strings } from '@/core/strings';
 import { dotted } from '@/core/strings/format';
 import { Button } from '@/core/ui/button';
+import { List } from '@/core/ui/list';
 import { Message } from '@/core/ui/message';
 import { SampleTag } from '@/core/ui/sample-tag';
 import { Screen } from '@/core/ui/screen';
-import {
-  pageStyles,
-  ScrollPage,
-  SCREENFUL_AT_ONCE,
-} from '@/core/ui/scroll-page';
+import { pageStyles, ScrollPage } from '@/core/ui/scroll-page';
 import { Shimmer } from '@/core/ui/shimmer';
 import { Text } from '@/core/ui/text';
 import { TitleSlab } from '@/core/ui/title-slab';
@@ -38,6 +35,9 @@ interface StopBoardScreenProps {
   picks?: ServicePicks;
   banner: ReactNode;
 }
+
+/** The rows in view stay put when a service above them comes or goes. */
+const HOLD_STILL = { disabled: false };
 
 const keyOf = (row: ServiceRow): string => row.key;
 
@@ -103,15 +103,14 @@ export function StopBoardScreen({
       ) : (
         <>
           <BoardStatus arrivals={arrivals} pull={pull} />
-          <FlashList
+          <List
             ref={list}
             testID="service-list"
             data={rows}
             keyExtractor={keyOf}
             renderItem={renderRow}
-            contentContainerStyle={pageStyles.list}
+            maintainVisibleContentPosition={HOLD_STILL}
             {...pull}
-            overrideProps={SCREENFUL_AT_ONCE}
             ListFooterComponent={
               <View style={pageStyles.footer}>
                 {/* LTA answers the same for a stop that does not exist. */}

@@ -1,15 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
 } from 'react-native-gesture-handler';
-import {
-  NO_ANCHORING,
-  pageStyles,
-  SCREENFUL_AT_ONCE,
-} from '@/core/ui/scroll-page';
+import { List } from '@/core/ui/list';
 import type { PullToRefresh } from '@/core/ui/use-pull-to-refresh';
 import { useWatchCards } from '@/features/bus/presentation/use-watch-cards';
 import type { SavedItem } from '../../domain/saved-item';
@@ -55,7 +51,7 @@ export function SavedCards({ items, pull }: SavedCardsProps): ReactElement {
     <GestureHandlerRootView style={styles.fill}>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={styles.fill}>
-          <FlashList
+          <List
             ref={list}
             testID="saved-list"
             data={items}
@@ -63,10 +59,8 @@ export function SavedCards({ items, pull }: SavedCardsProps): ReactElement {
             getItemType={kindOf}
             renderItem={renderRow}
             contentContainerStyle={styles.content}
-            maintainVisibleContentPosition={NO_ANCHORING}
             {...viewability}
             {...pull}
-            overrideProps={SCREENFUL_AT_ONCE}
           />
           {lifted && <LiftedCard {...lifted} fingerY={fingerY} />}
         </View>
@@ -78,5 +72,5 @@ export function SavedCards({ items, pull }: SavedCardsProps): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   // The last card can scroll clear of the Undo notice.
-  content: { ...StyleSheet.flatten(pageStyles.list), paddingBottom: 72 },
+  content: { paddingBottom: 72 },
 });
