@@ -4,7 +4,12 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -82,15 +87,7 @@ export function Sheet({
         enablePanDownToClose={!isSticky}
         onChange={(index) => index === 0 && onOpened?.()}
         onClose={dismiss}
-        backdropComponent={(props) => (
-          <BottomSheetBackdrop
-            {...props}
-            appearsOnIndex={0}
-            disappearsOnIndex={-1}
-            accessible={false}
-            pressBehavior={isSticky ? 'none' : 'close'}
-          />
-        )}
+        backdropComponent={isSticky ? StickyBackdrop : Backdrop}
         backgroundComponent={Background}
         handleComponent={Handle}
       >
@@ -111,6 +108,23 @@ export function Sheet({
     </GestureHandlerRootView>
   );
 }
+
+function Backdrop(
+  props: ComponentProps<typeof BottomSheetBackdrop>,
+): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+    />
+  );
+}
+
+const StickyBackdrop: typeof Backdrop = (props) => (
+  <Backdrop {...props} pressBehavior="none" />
+);
 
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
   return <Frosted style={[style, styles.background]} />;
