@@ -1,10 +1,8 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useIsOnline, useNow } from '@/core/core-context';
 import { formatMoment } from '@/core/time';
 import { freshnessOf, type Freshness } from '../domain/freshness';
-import type { Watcher } from '../domain/polling';
 import { serviceRows, type ServiceRow } from '../domain/service-rows';
 import { useBus } from './bus-context';
 
@@ -36,30 +34,4 @@ export function useArrivals(
   );
   const isOutOfService = status === 'live' && reply?.services.length === 0;
   return { status, rows, isOutOfService, updatedAt };
-}
-
-/** Keeps these stops fresh while the calling screen is the one in view. */
-export function useWatchArrivals(
-  codes: readonly string[],
-  watcher: Watcher,
-): void {
-  const { arrivals } = useBus();
-  const watched = useIsFocused() ? [...codes].join() : '';
-  const unwatch = useRef(() => {});
-
-  // The new watch starts before the old one ends, so that a stop that stays in
-  // view keeps its schedule while the list scrolls.
-  useEffect(() => {
-    const previous = unwatch.current;
-    unwatch.current = arrivals.watch(watched.match(/[^,]+/g) ?? [], watcher);
-    previous();
-  }, [arrivals, watched, watcher]);
-
-  useEffect(
-    () => () => {
-      unwatch.current();
-      unwatch.current = () => {};
-    },
-    [],
-  );
 }

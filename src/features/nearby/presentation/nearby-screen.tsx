@@ -24,7 +24,7 @@ import { TitleSlab } from '@/core/ui/title-slab';
 import { usePullToRefresh } from '@/core/ui/use-pull-to-refresh';
 import { useBus, useStops } from '@/features/bus/presentation/bus-context';
 import { DirectoryStatus } from '@/features/bus/presentation/directory-status';
-import { useWatchCards } from '@/features/bus/presentation/use-watch-cards';
+import { useWatchCards } from '@/features/bus/presentation/use-watch';
 import { nearestStops, type NearbyStop } from '../domain/nearest-stops';
 import { FixWarning } from './fix-warning';
 import { LocationCard } from './location-card';

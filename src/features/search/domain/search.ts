@@ -65,9 +65,11 @@ const stopMatcher = indexedOnce<BusStop>((stops) =>
   ),
 );
 
-/** Builds the stop index ahead of the first key. */
-export function prepareSearch(stops: readonly BusStop[]): void {
-  stopMatcher(stops);
+/** Builds the indexes ahead of the first key. */
+export function prepareSearch({ lines, stations, stops }: SearchData): void {
+  lineMatcher(lines);
+  stationMatcher(stations);
+  if (stops) stopMatcher(stops);
 }
 
 export const isQueryTooLong = (query: string): boolean =>

@@ -28,6 +28,9 @@ import { useSearchServices } from './search-context';
 import { SearchField } from './search-field';
 import { SearchNote } from './search-note';
 
+/** The indexes are built after the screen is drawn, and before the first key. */
+const THUMB_TRAVEL_MS = 250;
+
 /** A group's heading, or a result. */
 type Line = string | ResultText;
 
@@ -43,11 +46,11 @@ export function SearchScreen({ banner }: { banner: ReactNode }): ReactElement {
   const { lines, stations } = useRail().network();
   const list = useRef<FlashListRef<Line>>(null);
 
-  // After the screen is drawn, while the thumb is on its way to the field.
   useEffect(() => {
-    const timer = setTimeout(() => stops && prepareSearch(stops), 50);
+    const prepare = (): void => prepareSearch({ lines, stations, stops });
+    const timer = setTimeout(prepare, THUMB_TRAVEL_MS);
     return () => clearTimeout(timer);
-  }, [stops]);
+  }, [lines, stations, stops]);
 
   const rows = useMemo(
     () =>

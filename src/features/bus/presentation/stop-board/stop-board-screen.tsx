@@ -1,5 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { goBack, openSearch } from '@/core/links';
 import { strings } from '@/core/strings';
@@ -18,7 +24,8 @@ import type { ServiceRow } from '../../domain/service-rows';
 import { useBus, useStopsByCode } from '../bus-context';
 import { DirectoryStatus } from '../directory-status';
 import { LtaCredit } from '../lta-credit';
-import { useArrivals, useWatchArrivals } from '../use-arrivals';
+import { useArrivals } from '../use-arrivals';
+import { useWatchBoard } from '../use-watch';
 import { BoardStatus } from './board-status';
 import { ServiceLine } from './service-line';
 
@@ -39,6 +46,9 @@ interface StopBoardScreenProps {
 /** The rows in view stay put when a service above them comes or goes. */
 const HOLD_STILL = { disabled: false };
 
+/** A board opens on so many rows, and draws the rest as it slides in. */
+const FIRST_ROWS = 5;
+
 const keyOf = (row: ServiceRow): string => row.key;
 
 /** Every service at one stop. */
@@ -54,9 +64,10 @@ export function StopBoardScreen({
   const arrivals = useArrivals(code, picks?.picked);
   const pull = usePullToRefresh(bus.arrivals.refresh);
   const list = useRef<FlashListRef<ServiceRow>>(null);
-  useWatchArrivals([code], 'board');
+  useWatchBoard(code);
 
   const { status, rows, isOutOfService } = arrivals;
+  const isOpening = useDeferredValue(false, rows.length > FIRST_ROWS);
   const isStale = status !== 'live';
   // A stop newer than the list still has buses, and those are shown.
   const isUnknown = stops && !stop && !rows.some((row) => row.nextBuses.length);
@@ -106,7 +117,7 @@ export function StopBoardScreen({
           <List
             ref={list}
             testID="service-list"
-            data={rows}
+            data={isOpening ? rows.slice(0, FIRST_ROWS) : rows}
             keyExtractor={keyOf}
             renderItem={renderRow}
             maintainVisibleContentPosition={HOLD_STILL}
@@ -123,12 +134,12 @@ export function StopBoardScreen({
                 {status === 'waiting' && rows.length === 0 && (
                   <Shimmer label={strings.bus.loadingTimes} />
                 )}
-                {picks && rows.length > 0 && (
+                {picks && rows.length > 0 && !isOpening && (
                   <Text size="caption" color="secondary">
                     {strings.bus.pickHint}
                   </Text>
                 )}
-                <LtaCredit />
+                {!isOpening && <LtaCredit />}
               </View>
             }
           />

@@ -7,7 +7,7 @@ import {
 } from 'react-native-gesture-handler';
 import { List } from '@/core/ui/list';
 import type { PullToRefresh } from '@/core/ui/use-pull-to-refresh';
-import { useWatchCards } from '@/features/bus/presentation/use-watch-cards';
+import { useWatchCards } from '@/features/bus/presentation/use-watch';
 import type { SavedItem } from '../../domain/saved-item';
 import { LiftedCard } from './lifted-card';
 import { SavedRow } from './saved-row';
