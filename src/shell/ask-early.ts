@@ -1,33 +1,46 @@
 import { parseStopCode } from '@/features/bus/domain/bus-stop';
-import type { Watcher } from '@/features/bus/domain/polling';
+import { nearestStops } from '@/features/nearby/domain/nearest-stops';
 import type { App } from './create-app';
 
-/** So many saved cards are in view on any phone. */
-const SURELY_IN_VIEW = 3;
+/** So many cards are in view on nearly any phone. */
+const CARDS_IN_VIEW = 3;
 
-/** A screen that opens within this time takes the watch over, and does not ask again. */
+/** A screen that opens within this time takes the work over, and does not redo it. */
 const HANDOVER_MS = 3000;
+
+const untilHandover = (stop: () => void): void =>
+  void setTimeout(stop, HANDOVER_MS);
 
 /**
  * Asks for the first screen's times before that screen is built, so that the
  * feed answers while React works.
  */
-export async function askEarly(
-  { bus, saved }: App,
-  path: string,
-): Promise<void> {
-  const watch = (codes: string[], watcher: Watcher): void =>
-    void setTimeout(bus.arrivals.watch(codes, watcher), HANDOVER_MS);
-
+export async function askEarly(app: App, path: string): Promise<void> {
   const code = parseStopCode(path.match(/^\/stop\/([^/?#]+)/)?.[1] ?? '');
-  if (code) watch([code], 'board');
+  if (code) untilHandover(app.bus.arrivals.watch([code], 'board'));
+  else if (path === '/saved') await askForSaved(app);
+  else if (path === '/') askForNearest(app);
+}
 
-  if (path === '/saved') {
-    await saved.load();
-    const top = saved.store.getState().items.slice(0, SURELY_IN_VIEW);
-    watch(
-      top.flatMap(({ kind, refId }) => (kind === 'bus_stop' ? refId : [])),
-      'card',
-    );
+async function askForSaved({ bus, saved }: App): Promise<void> {
+  await saved.load();
+  const codes = saved.store
+    .getState()
+    .items.slice(0, CARDS_IN_VIEW)
+    .flatMap(({ kind, refId }) => (kind === 'bus_stop' ? refId : []));
+  untilHandover(bus.arrivals.watch(codes, 'card'));
+}
+
+function askForNearest({ bus, nearby: { locator } }: App): void {
+  function askIfLocated(): void {
+    const location = locator.store.getState();
+    const directory = bus.directory.store.getState();
+    if (location.status !== 'located' || directory.status !== 'ready') return;
+    const codes = nearestStops(directory.stops, location.fix)
+      .list.slice(0, CARDS_IN_VIEW)
+      .map(({ stop }) => stop.code);
+    untilHandover(bus.arrivals.watch(codes, 'card'));
   }
+  untilHandover(locator.store.subscribe(askIfLocated));
+  untilHandover(locator.start());
 }

@@ -13,7 +13,12 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 export function TabNavigator(): ReactElement {
   return (
     <>
-      <Tabs screenOptions={NO_HEADER} tabBar={renderTabBar} />
+      {/* Back leaves by the first tab visited, so the next launch opens on it. */}
+      <Tabs
+        backBehavior="history"
+        screenOptions={NO_HEADER}
+        tabBar={renderTabBar}
+      />
       <RememberTab />
     </>
   );

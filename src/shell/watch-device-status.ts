@@ -3,6 +3,9 @@ import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { DeviceStatus, DeviceStatusStore } from '@/core/device-status';
 
+/** Android can report an old network's loss last, so "offline" is checked again. */
+const RECHECK_OFFLINE_MS = 3000;
+
 // iOS is "inactive" under a system dialog, when the app is still in view.
 const isInView = (state: string): boolean => state !== 'background';
 
@@ -19,6 +22,13 @@ export function watchDeviceStatus(signal: AbortSignal): DeviceStatusStore {
   const checkNetwork = (): void => {
     getNetworkStateAsync().then(setOnline, () => setOnline({}));
   };
+
+  let recheck: ReturnType<typeof setTimeout> | undefined;
+  store.subscribe(({ isOnline, isForeground }) => {
+    clearTimeout(recheck);
+    if (isOnline || !isForeground || signal.aborted) return;
+    recheck = setTimeout(checkNetwork, RECHECK_OFFLINE_MS);
+  });
 
   const subscriptions = [
     addNetworkStateListener(setOnline),

@@ -92,8 +92,8 @@ export async function type(testID, text) {
   await wait(100);
 }
 
-async function emit(listeners, value) {
-  await act(async () => listeners.forEach((listener) => listener(value)));
+export async function emit(listeners, value?) {
+  await act(async () => [...listeners].forEach((listener) => listener(value)));
   await wait();
 }
 

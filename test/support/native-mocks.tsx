@@ -78,8 +78,13 @@ jest.mock('react-native/Libraries/AppState/AppState', () => ({
   __esModule: true,
   default: {
     currentState: 'active',
-    addEventListener: (_, listener) =>
-      mockListen(mockPhone.appStateListeners, listener),
+    addEventListener: (event, listener) =>
+      mockListen(
+        event === 'focus'
+          ? mockPhone.focusListeners
+          : mockPhone.appStateListeners,
+        listener,
+      ),
   },
 }));
 
@@ -88,11 +93,7 @@ jest.mock('expo-location', () => ({
   hasServicesEnabledAsync: async () => mockPhone.isLocationOn,
   getForegroundPermissionsAsync: async () => mockPhone.permission,
   requestForegroundPermissionsAsync: async () =>
-    (mockPhone.permission = {
-      status: 'granted',
-      granted: true,
-      canAskAgain: true,
-    }),
+    (mockPhone.permission = mockPhone.permissionAnswer),
   getLastKnownPositionAsync: async () =>
     mockPhone.lastKnownPosition && { coords: mockPhone.lastKnownPosition },
   getCurrentPositionAsync: () =>

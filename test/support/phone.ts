@@ -2,6 +2,8 @@
 
 export const BUGIS = { latitude: 1.29821, longitude: 103.85549, accuracy: 10 };
 
+const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
+
 const newPhone = () => ({
   settings: {} as object,
   /** The link that opened the app. */
@@ -13,8 +15,10 @@ const newPhone = () => ({
   isOnline: true,
   networkListeners: new Set<(state: object) => void>(),
   appStateListeners: new Set<(state: string) => void>(),
+  focusListeners: new Set<() => void>(),
 
-  permission: { status: 'granted', granted: true, canAskAgain: true },
+  permission: GRANTED,
+  permissionAnswer: GRANTED,
   isLocationOn: true,
   /** `null` is a fix that never comes. */
   position: BUGIS as typeof BUGIS | null,

@@ -1,18 +1,21 @@
 import { grouped } from './format';
 
+const PERMISSION_OFF = 'Location permission is off';
+const WHY_LOCATION = 'Your location sorts the stops. It stays on this phone.';
+
 export const nearby = {
   noStops: 'No bus stops within 1 km.',
   searchInstead: 'Search instead',
   metres: (metres: number): string => `${grouped(Math.round(metres))} m`,
-  ask: {
-    title: 'See the bus stops near you',
-    detail: 'Your location sorts the stops. It stays on this phone.',
-    allow: 'Allow location',
+  permission: {
+    unasked: { title: 'See the bus stops near you', detail: WHY_LOCATION },
+    refused: { title: PERMISSION_OFF, detail: WHY_LOCATION },
+    denied: {
+      title: PERMISSION_OFF,
+      detail: 'Allow it in Settings to see the stops near you.',
+    },
   },
-  denied: {
-    title: 'Location permission is off',
-    detail: 'Allow it in Settings to see the stops near you.',
-  },
+  allow: 'Allow location',
   switchedOff: {
     title: 'Location is switched off',
     detail: 'Turn on this phone’s location service to see the stops near you.',

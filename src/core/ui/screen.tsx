@@ -46,7 +46,11 @@ export function Screen({
   );
   if (!hasField) return page;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      testID="above-keyboard"
+      behavior="padding"
+      style={styles.screen}
+    >
       {page}
     </KeyboardAvoidingView>
   );

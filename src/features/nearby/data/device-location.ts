@@ -8,6 +8,7 @@ import {
   watchPositionAsync,
   type LocationObject,
 } from 'expo-location';
+import { AppState, Platform } from 'react-native';
 import {
   RECENT_FIX_MS,
   type Fix,
@@ -33,6 +34,10 @@ const toFix = (location: LocationObject | null): Fix | null =>
 
 const nothing = (): null => null;
 
+// Expo on Android takes a dismissed dialog for "never ask again" until the app
+// asks once more, so only the answer to a request of this run is believed.
+let hasAsked = false;
+
 async function findObstacle(): Promise<LocationObstacle | null> {
   const [isSwitchedOn, permission] = await Promise.all([
     hasServicesEnabledAsync(),
@@ -42,7 +47,9 @@ async function findObstacle(): Promise<LocationObstacle | null> {
   if (!isSwitchedOn) return 'switched-off';
   if (permission.granted) return null;
   if (permission.status === 'undetermined') return 'unasked';
-  return permission.canAskAgain ? 'refused' : 'denied';
+  const mayAsk =
+    permission.canAskAgain || (Platform.OS === 'android' && !hasAsked);
+  return mayAsk ? 'refused' : 'denied';
 }
 
 /** The position, from expo-location, in the foreground only. */
@@ -50,6 +57,7 @@ export const deviceLocation: LocationSource = {
   findObstacle: () => findObstacle().catch(() => 'switched-off'),
   async requestPermission() {
     await requestForegroundPermissionsAsync().catch(nothing);
+    hasAsked = true;
   },
   recentFix: () =>
     getLastKnownPositionAsync({ maxAge: RECENT_FIX_MS }).then(toFix, nothing),
@@ -64,5 +72,11 @@ export const deviceLocation: LocationSource = {
       if (signal.aborted) watch.remove();
       else signal.addEventListener('abort', () => watch.remove());
     }, onTrouble);
+  },
+  onSettingsSeen(listener, signal) {
+    // Android's Quick Settings take only the focus, and tell the watch nothing.
+    if (Platform.OS !== 'android') return;
+    const focus = AppState.addEventListener('focus', listener);
+    signal.addEventListener('abort', () => focus.remove());
   },
 };

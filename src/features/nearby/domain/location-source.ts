@@ -23,4 +23,6 @@ export interface LocationSource {
   newFix(): Promise<Fix | null>;
   /** Reports moves, and `null` on trouble, until `signal` aborts. */
   follow(onFix: (fix: Fix | null) => void, signal: AbortSignal): void;
+  /** Calls back when a setting may have changed with the app still in view. */
+  onSettingsSeen(listener: () => void, signal: AbortSignal): void;
 }

@@ -37,7 +37,7 @@ export function createLocator(
 ): Locator {
   const store = createStore<LocationState>(() => ({ status: 'checking' }));
   let session: AbortController | null = null;
-  let isStarted = false;
+  let followerCount = 0;
   let followedUntil = -Infinity;
 
   async function locate(signal: AbortSignal): Promise<void> {
@@ -47,12 +47,15 @@ export function createLocator(
     const settle = (fix: Fix): void =>
       set({ status: 'located', fix, isOutdated: false });
 
-    async function isBlocked(): Promise<boolean> {
-      const obstacle = await source.findObstacle();
-      if (obstacle) set({ status: obstacle });
-      return obstacle !== null;
+    const obstacle = await source.findObstacle();
+    if (signal.aborted) return;
+    async function restartIfChanged(): Promise<void> {
+      const hasChanged = (await source.findObstacle()) !== obstacle;
+      if (hasChanged && !signal.aborted) restart();
     }
-    if ((await isBlocked()) || signal.aborted) return;
+    source.onSettingsSeen(restartIfChanged, signal);
+    if (obstacle) return set({ status: obstacle });
+
     const known = store.getState();
     if (known.status !== 'located') set({ status: 'locating' });
     else if (ageOf(followedUntil, Date.now()) > RECENT_FIX_MS) {
@@ -73,7 +76,7 @@ export function createLocator(
     // The first new fix always counts. Later ones re-sort the list only after
     // a real move, so that cards do not swap places under a thumb.
     function onFix(fix: Fix | null): void {
-      if (!fix) return void isBlocked();
+      if (!fix) return void restartIfChanged();
       const state = store.getState();
       const isWorthSorting =
         !hasNewFix ||
@@ -92,7 +95,7 @@ export function createLocator(
 
   function restart(): void {
     session?.abort();
-    if (!isStarted || !device.getState().isForeground) return;
+    if (followerCount === 0 || !device.getState().isForeground) return;
     session = new AbortController();
     void locate(session.signal);
   }
@@ -105,11 +108,9 @@ export function createLocator(
     store,
     refresh: restart,
     start() {
-      isStarted = true;
-      restart();
+      if (++followerCount === 1) restart();
       return () => {
-        isStarted = false;
-        restart();
+        if (--followerCount === 0) restart();
       };
     },
     askPermission: () => source.requestPermission().then(restart),

@@ -49,19 +49,18 @@ export function LocationCard({
     case 'refused':
     case 'denied':
       return (
-        <Message
-          testID="permission-card"
-          title={(status === 'unasked' ? text.ask : text.denied).title}
-          detail={(status === 'unasked' ? text.ask : text.denied).detail}
-        >
-          {status !== 'unasked' && (
-            <Button label={text.openSettings} onPress={() => openSettings()} />
-          )}
+        <Message testID="permission-card" {...text.permission[status]}>
           {status !== 'denied' && (
             <Button
-              kind={status === 'unasked' ? 'primary' : 'secondary'}
-              label={text.ask.allow}
+              label={text.allow}
               onPress={() => void locator.askPermission()}
+            />
+          )}
+          {status !== 'unasked' && (
+            <Button
+              kind={status === 'denied' ? 'primary' : 'secondary'}
+              label={text.openSettings}
+              onPress={() => openSettings()}
             />
           )}
           {children}
