@@ -57,6 +57,17 @@ test('scrolls, short swipes and holds set nothing else off', async ({
   await expect(page).toHaveURL('/saved');
 });
 
+test('a slow scroll lifts no card', async ({ page }) => {
+  await presave(page, FIFTY_SAVED);
+  await page.goto('/saved');
+  const list = page.getByTestId('saved-list');
+  await expect(page.getByTestId('arrival-chip').first()).toBeVisible();
+  // A step of 15 pt is exactly the distance that would start a pan.
+  await swipe(list, 0, -180);
+  await expect.poll(() => scrollOf(list)).toBeGreaterThan(100);
+  expect(await storedRefIds(page)).toEqual(CODES);
+});
+
 test('a card is renamed and given its buses from its menu', async ({
   page,
 }) => {

@@ -18,6 +18,9 @@ import type { GestureGuard } from './use-gesture-guard';
 
 const LONG_PRESS_MS = 350;
 
+/** Or a slow scroll that lands exactly on the pan's slop would lift a card. */
+const OUT_OF_REACH = 1000;
+
 /** A slow frame must not fling the list. */
 const LONGEST_FRAME_MS = 50;
 
@@ -96,6 +99,7 @@ export function useDrag(
     return Gesture.Pan()
       .withTestId('saved-drag')
       .activateAfterLongPress(LONG_PRESS_MS)
+      .minDistance(OUT_OF_REACH)
       .maxPointers(1)
       .onStart(({ y }) => {
         fingerY.set(y);
