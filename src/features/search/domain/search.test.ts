@@ -58,6 +58,12 @@ test('stops never crowd out stations, which need no stop list', () => {
   expect(find('ang')).toEqual(expect.arrayContaining(alone));
 });
 
+test('after the best group, stations come before the many stops', () => {
+  const data = { lines, stations, stops: [named('92309', 'East Coast Apts')] };
+  const kinds = (query) => search(query, 'all', data).map(({ kind }) => kind);
+  expect(kinds('east')).toEqual(['line', 'station', 'stop']);
+});
+
 test('every plain substring match is kept while they fit', () => {
   fc.assert(
     fc.property(fc.constantFrom(...stops), fc.nat(8), (stop, start) => {

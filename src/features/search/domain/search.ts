@@ -123,5 +123,7 @@ export function search(
       (stop) => ({ kind: 'stop', stop }),
     );
   }
-  return groups.sort((a, b) => b.score - a.score);
+  // Only the best group moves up, or stops would bury a few stations.
+  const best = [...groups].sort((a, b) => b.score - a.score)[0];
+  return best ? [best, ...groups.filter((group) => group !== best)] : [];
 }
