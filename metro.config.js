@@ -11,7 +11,9 @@ const config = getDefaultConfig(__dirname);
 
 // Expo inlines this into web bundles in place of the app config, which holds
 // the key. Metro's cache cannot see it, so it goes into the cache's version.
-process.env.APP_MANIFEST = JSON.stringify({ extra: webSettings(settings) });
+process.env.APP_MANIFEST = JSON.stringify({
+  extra: { ...webSettings(settings), router: { sitemap: false } },
+});
 config.cacheVersion = createHash('sha256')
   .update(process.env.APP_MANIFEST)
   .digest('hex');

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { Platform, StyleSheet, Switch } from 'react-native';
 import { useStore } from 'zustand';
 import { useCore } from '@/core/core-context';
 import { strings } from '@/core/strings';
@@ -9,6 +9,12 @@ import { Row } from '@/core/ui/row';
 import { Text } from '@/core/ui/text';
 import { Touchable } from '@/core/ui/touchable';
 import { useNearby } from '@/features/nearby/presentation/nearby-context';
+
+/** As on iOS. Android's and a browser's would be teal. */
+const WHITE_THUMB = Platform.select({
+  android: { thumbColor: 'white' },
+  web: { activeThumbColor: 'white' } as object,
+});
 
 /** Turns tile requests on or off. A build with no online map has no switch. */
 export function OnlineMapSwitch(): ReactElement | null {
@@ -43,6 +49,7 @@ export function OnlineMapSwitch(): ReactElement | null {
           value={isOn}
           onValueChange={toggle}
           trackColor={{ true: colors.green, false: colors.secondary }}
+          {...WHITE_THUMB}
         />
       </Row>
       <Text size="caption" color="secondary">

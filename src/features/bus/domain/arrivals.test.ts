@@ -1,5 +1,6 @@
+import * as fc from 'fast-check';
 import { failure, success } from '@/core/result';
-import { forever, newDevice, pass } from '../../../../test/support/stores';
+import { newDevice, pass } from '../../../../test/support/stores';
 import { createArrivals } from './arrivals';
 
 const running = (serviceNo) =>
@@ -15,7 +16,8 @@ function setUp(reply?) {
       requests.push({ code, answer });
       if (reply) answer(reply());
     });
-  const arrivals = createArrivals({ getArrivals }, device, forever);
+  const { signal } = new AbortController();
+  const arrivals = createArrivals({ getArrivals }, device, signal);
   const shown = (code) =>
     arrivals.store
       .getState()
@@ -132,4 +134,43 @@ test('a reply that waited out a suspension is not taken as fresh', async () => {
   await pass(0);
   expect(shown('a')).toBeUndefined();
   expect(requests).toHaveLength(2);
+});
+
+test('a feed that flaps, lags and reorders never turns times back', async () => {
+  const step = fc.oneof(
+    fc.record({ answer: fc.nat(), isUp: fc.boolean() }),
+    fc.record({ wait: fc.nat(40_000) }),
+    fc.record({ isOnline: fc.boolean() }),
+    fc.record({ reopen: fc.constantFrom('a', 'b') }),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { minLength: 40 }), async (steps) => {
+      jest.clearAllTimers();
+      const { arrivals, device, requests, shown } = setUp();
+      const latest = { a: -1, b: -1 };
+      arrivals.watch(['a', 'b'], 'card');
+
+      for (const { answer, isUp, wait, isOnline, reopen } of steps) {
+        if (reopen) arrivals.watch([reopen], 'board')();
+        if (isOnline !== undefined) device.setState({ isOnline });
+        const open = requests.filter(({ isAnswered }) => !isAnswered);
+        const request = open[answer % open.length];
+        if (request) {
+          request.isAnswered = true;
+          // Each reply's one service is named after its request's place.
+          request.answer(
+            isUp ? running(requests.indexOf(request)) : failure('server'),
+          );
+        }
+        await pass(wait ?? 0);
+        for (const code of ['a', 'b']) {
+          const [place = -1] = shown(code) ?? [];
+          expect(place).toBeGreaterThanOrEqual(latest[code]);
+          expect(requests[place]?.code ?? code).toBe(code);
+          latest[code] = place;
+        }
+      }
+    }),
+    { seed: 6, numRuns: 100 },
+  );
 });

@@ -47,8 +47,9 @@ async function findObstacle(): Promise<LocationObstacle | null> {
   if (!isSwitchedOn) return 'switched-off';
   if (permission.granted) return null;
   if (permission.status === 'undetermined') return 'unasked';
+  // iOS and browsers never ask twice.
   const mayAsk =
-    permission.canAskAgain || (Platform.OS === 'android' && !hasAsked);
+    Platform.OS === 'android' && (permission.canAskAgain || !hasAsked);
   return mayAsk ? 'refused' : 'denied';
 }
 
