@@ -1,7 +1,7 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
-import { readSettings } from './scripts/settings';
+import { readSettings, ROUTER_OPTIONS } from './scripts/settings';
 import { palettes } from './src/core/theme/palettes';
 
 const APP_ID = 'sg.busrailcommute.app';
@@ -55,7 +55,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/logo.png' },
   plugins: [
-    ['expo-router', { sitemap: false }],
+    ['expo-router', ROUTER_OPTIONS],
     '@maplibre/maplibre-react-native',
     [
       'expo-font',

@@ -4,7 +4,11 @@ const { cpSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { feedProxy } = require('./scripts/server/feed-proxy');
-const { readSettings, webSettings } = require('./scripts/settings');
+const {
+  readSettings,
+  ROUTER_OPTIONS,
+  webSettings,
+} = require('./scripts/settings');
 
 const settings = readSettings();
 const config = getDefaultConfig(__dirname);
@@ -12,7 +16,7 @@ const config = getDefaultConfig(__dirname);
 // Expo inlines this into web bundles in place of the app config, which holds
 // the key. Metro's cache cannot see it, so it goes into the cache's version.
 process.env.APP_MANIFEST = JSON.stringify({
-  extra: { ...webSettings(settings), router: { sitemap: false } },
+  extra: { ...webSettings(settings), router: ROUTER_OPTIONS },
 });
 config.cacheVersion = createHash('sha256')
   .update(process.env.APP_MANIFEST)

@@ -45,3 +45,6 @@ export function readSettings(
 export function webSettings(settings: Settings): Settings {
   return { ...settings, feed: settings.feed && { baseUrl: FEED_PROXY_PATH } };
 }
+
+/** For the app config and for the web bundle's own copy of it. */
+export const ROUTER_OPTIONS = { sitemap: false };

@@ -7,6 +7,7 @@ import {
   idsOf,
   labelOf,
   launch,
+  mountScreens,
   pathname,
   relaunch,
   rows,
@@ -29,7 +30,7 @@ test('a late report of an old network’s loss does not leave it offline', async
   expect(labelOf(rows('service-row')[0])).not.toMatch(/not live/);
 });
 
-test('Back retraces the tabs visited, and leaves by the first', async () => {
+test('Back retraces the tabs visited, and does not detour to Nearby', async () => {
   await launch();
   await tapTab('Saved');
   await relaunch();
@@ -38,6 +39,25 @@ test('Back retraces the tabs visited, and leaves by the first', async () => {
   await act(async () => router.back());
   expect(pathname()).toBe('/saved');
   expect(router.canGoBack()).toBe(false);
+});
+
+test.each(['/?from=poster', '/expo-development-client?url=http://'])(
+  'a link to no screen, %s, opens the tab last used',
+  async (path) => {
+    phone.storage.set('last-tab', '"/saved"');
+    await launch(path);
+    expect(pathname()).toBe('/saved');
+  },
+);
+
+test('screens that are built anew have no sheet left over them', async () => {
+  await launch('/privacy');
+  await tap('Erase all data');
+  expect(screen.getByTestId('sheet')).toBeVisible();
+  screen.unmount();
+  await mountScreens();
+  expect(screen.getByText('Privacy')).toBeVisible();
+  expect(screen.queryByTestId('sheet')).toBeNull();
 });
 
 test('Search makes room for the keyboard', async () => {

@@ -42,5 +42,6 @@ function askForNearest({ bus, nearby: { locator } }: App): void {
     untilHandover(bus.arrivals.watch(codes, 'card'));
   }
   untilHandover(locator.store.subscribe(askIfLocated));
+  untilHandover(bus.directory.store.subscribe(askIfLocated));
   untilHandover(locator.start());
 }

@@ -24,10 +24,11 @@ export function Root({ running, routes }: RootProps): ReactElement | null {
 
   useEffect(() => {
     const app = running.store.getState();
-    void findFirstPath(app.lastTab).then(async (path) => {
-      await askEarly(app, path);
-      setFirstPath(path);
-    });
+    void findFirstPath(app.lastTab).then((path) =>
+      askEarly(app, path).finally(() => setFirstPath(path)),
+    );
+    // Android can build the screens anew while the app lives on.
+    return () => running.store.getState().core.sheets.close();
   }, [running]);
 
   if (!firstPath) return null;

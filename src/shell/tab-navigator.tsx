@@ -13,7 +13,7 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 export function TabNavigator(): ReactElement {
   return (
     <>
-      {/* Back leaves by the first tab visited, so the next launch opens on it. */}
+      {/* By default Back would leave by Nearby, and the next launch open on it. */}
       <Tabs
         backBehavior="history"
         screenOptions={NO_HEADER}

@@ -56,6 +56,11 @@ export async function launch(path = '/', { env = LIVE, saved = null } = {}) {
   if (saved) phone.storage.set('saved', storedList(saved));
   phone.link = path === '/' ? null : `sgcommute:/${path}`;
   running = startApp();
+  await mountScreens();
+}
+
+/** Android does this again, without a restart, when it rebuilds its activity. */
+export async function mountScreens() {
   render(<Root running={running} routes={getMockContext('./src/app')} />);
   await wait(1000);
 }
