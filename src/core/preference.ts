@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Result } from './result';
+import { success, type Result } from './result';
 import type { Storage } from './storage';
 
 /** One small stored value. Its state is `undefined` until it has been read. */
@@ -7,7 +7,7 @@ export interface Preference<T> {
   key: string;
   store: StoreApi<{ value: T | undefined }>;
   loaded: Promise<void>;
-  /** Changes the value once it has been read, and stores it. */
+  /** Changes the value once it has been read, and stores it if it differs. */
   update(change: (value: T) => T): Promise<Result<void>>;
 }
 
@@ -32,7 +32,9 @@ export function createPreference<T>(
     loaded,
     async update(change) {
       await loaded;
-      value = change(value);
+      const next = change(value);
+      if (next === value) return success(undefined);
+      value = next;
       store.setState({ value });
       return storage.write(key, value);
     },

@@ -29,9 +29,7 @@ function RememberTab(): null {
   const { lastTab } = useStore(useRunningApp().store);
   const tab = asTabPath(usePathname());
   useEffect(() => {
-    if (tab && tab !== lastTab.store.getState().value) {
-      void lastTab.update(() => tab);
-    }
+    if (tab) void lastTab.update(() => tab);
   }, [tab, lastTab]);
   return null;
 }

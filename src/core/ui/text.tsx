@@ -23,24 +23,19 @@ const SIZES = {
 
 type TextSize = keyof typeof SIZES;
 
-const typeStyles = new Map<string, TextStyle>();
+const typeStyles: Record<string, TextStyle> = {};
 
 /** The style for a size, which grows with the user's setting up to `maxScale`. */
 export function typeStyle(size: TextSize, maxScale = MAX_SCALE): TextStyle {
-  const key = size + maxScale;
   const [points, lineHeight] = SIZES[size];
-  const style =
-    typeStyles.get(key) ??
-    StyleSheet.create({
-      type: {
-        flexShrink: 1,
-        fontFamily: fontFamily.regular,
-        fontSize: fontSize(points, maxScale),
-        lineHeight: fontSize(lineHeight, maxScale),
-      },
-    }).type;
-  typeStyles.set(key, style);
-  return style;
+  return (typeStyles[size + maxScale] ??= StyleSheet.create({
+    type: {
+      flexShrink: 1,
+      fontFamily: fontFamily.regular,
+      fontSize: fontSize(points, maxScale),
+      lineHeight: fontSize(lineHeight, maxScale),
+    },
+  }).type);
 }
 
 export interface TextProps extends NativeTextProps {

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type { Arrivals } from './arrivals';
 import type { Watcher } from './polling';
 
@@ -25,6 +26,7 @@ export function createScreenWatch(
 
   return {
     setCodes(next) {
+      if (isEqual(next, codes)) return;
       codes = next;
       if (unwatch) rewatch();
     },
