@@ -10,7 +10,7 @@ const STEPS = 12;
 const FRAME_MS = 16;
 
 /** Puts a real touch on the middle of an element. */
-export async function touch(target: Locator): Promise<Finger> {
+async function touch(target: Locator): Promise<Finger> {
   const box = await target.boundingBox();
   if (!box) throw new Error('The element to touch is not on screen.');
   const page = target.page();
@@ -36,9 +36,19 @@ export async function touch(target: Locator): Promise<Finger> {
   };
 }
 
-export async function swipe(target: Locator, x: number, y = 0): Promise<void> {
+/** Touches and moves, and leaves the finger down. */
+export async function startSwipe(
+  target: Locator,
+  x: number,
+  y = 0,
+): Promise<Finger> {
   const finger = await touch(target);
   await finger.moveBy(x, y);
+  return finger;
+}
+
+export async function swipe(target: Locator, x: number, y = 0): Promise<void> {
+  const finger = await startSwipe(target, x, y);
   await finger.lift();
 }
 

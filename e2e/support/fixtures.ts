@@ -1,10 +1,6 @@
 import { test as base, expect } from '@playwright/test';
-import {
-  createFakeFeed,
-  FAKE_KEY,
-  serveFakeFeed,
-} from '../../scripts/fake-feed/fake-feed';
-import { serveWebBuild } from '../../scripts/server/web-server';
+import { createFakeFeed } from '../../scripts/fake-feed/fake-feed';
+import { serveBuildOnFeed } from '../../scripts/fake-feed/serve-build';
 import { storedList } from '../../test/support/saved-items';
 import { BUILDS } from './build-apps';
 
@@ -15,13 +11,9 @@ export const test = base.extend({
   build: ['live', { option: true }],
   feed: ({ build: _ }, provide) => provide(createFakeFeed()),
   baseURL: async ({ feed, build }, provide) => {
-    const lta = await serveFakeFeed(feed);
-    const app = await serveWebBuild(BUILDS[build], {
-      feed: { baseUrl: lta.url, key: FAKE_KEY },
-    });
+    const app = await serveBuildOnFeed(BUILDS[build], feed);
     await provide(app.url);
     app.close();
-    lta.close();
   },
   page: async ({ page, context }, provide) => {
     const errors = [];
