@@ -11,6 +11,7 @@ const MAY_IMPORT = {
   rail: [],
   ads: [],
   push: [],
+  'bus-routes': ['bus'],
   nearby: ['bus'],
   saved: ['bus', 'rail'],
   search: ['bus', 'rail'],

@@ -1,18 +1,20 @@
 import isEqual from 'fast-deep-equal';
+import { useEffect, type ComponentType } from 'react';
 import { useStore } from 'zustand';
 import { useStoreWithEqualityFn } from 'zustand/traditional';
 import type { Clock } from './clock';
 import type { DeviceStatusStore } from './device-status';
+import type { FirstTimes } from './first-times';
 import type { Notices } from './notices';
 import { createServiceContext } from './service-context';
-import type { Sheets } from './sheets';
+import type { SheetControl } from './ui/sheet/control';
 
 export interface CoreServices {
   clock: Clock;
   device: DeviceStatusStore;
   notices: Notices;
-  sheets: Sheets;
-  openSampleControls(): void;
+  firstTimes: FirstTimes;
+  SampleControls: ComponentType<{ control: SheetControl }>;
 }
 
 export const [CoreContext, useCore] =
@@ -22,6 +24,19 @@ export const [CoreContext, useCore] =
 export function useNow<T>(derive: (now: number) => T): T {
   const { clock } = useCore();
   return useStoreWithEqualityFn(clock, ({ now }) => derive(now), isEqual);
+}
+
+/** Whether launch is over, so that work that can wait may start. */
+export function useIsAfterFirstTimes(): boolean {
+  return useStore(useCore().firstTimes.store);
+}
+
+/** Ends launch once the caller has drawn times, or why there are none. */
+export function useReportFirstTimes(isDrawn: boolean): void {
+  const { firstTimes } = useCore();
+  useEffect(() => {
+    if (isDrawn) firstTimes.report();
+  }, [isDrawn, firstTimes]);
 }
 
 export function useIsOnline(): boolean {

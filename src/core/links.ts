@@ -10,6 +10,15 @@ export const openStation = (id: string): void =>
 export const openLine = (code: string): void =>
   router.navigate({ pathname: '/line/[code]', params: { code } });
 
+/** With a stop, the page shows the way on from there. */
+export const openBusRoute = (service: string, stop?: string): void =>
+  router.navigate({
+    pathname: '/bus/[service]',
+    params: { service, ...(stop && { stop }) },
+  });
+
+export const openTransfer = (): void => router.navigate('/transfer');
+
 /** Closes any pages above the tabs, or a second set would open over them. */
 export const openTab = (path: '/' | '/search' | '/saved'): void =>
   router.canDismiss() ? router.dismissTo(path) : router.navigate(path);

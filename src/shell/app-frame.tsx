@@ -6,10 +6,8 @@ import {
   usePathname,
 } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
-import { useCore } from '@/core/core-context';
 import {
   COLUMN_WIDTH,
   themedStyles,
@@ -17,51 +15,47 @@ import {
   useScheme,
 } from '@/core/theme/theme';
 import { NoticeHost } from '@/core/ui/notice-host';
+import { SheetHost } from '@/core/ui/sheet/sheet-host';
+import { TapShield } from '@/core/ui/tap-shield';
+import { asTabPath } from './last-tab';
 
 const NO_HEADER = { headerShown: false };
 
-/** The stack of screens, with the sheet and the notices above it. */
+/** The stack of screens, with the notices and the sheets above it. */
 export function AppFrame(): ReactElement {
   const styles = useStyles();
-  const { sheets } = useCore();
-  const sheet = useStore(sheets.store, (state) => state.sheet);
   const scheme = useScheme();
   const { page } = usePalette();
-  const theme = useMemo(() => {
-    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
-    return { ...base, colors: { ...base.colors, background: page } };
-  }, [scheme, page]);
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = { ...base, colors: { ...base.colors, background: page } };
 
   return (
     <ThemeProvider value={theme}>
       <StatusBar style="auto" />
       <View style={styles.window}>
         <View style={styles.column}>
-          <View
-            aria-hidden={sheet !== null}
-            collapsable={false}
-            style={styles.screens}
-          >
-            <Stack screenOptions={NO_HEADER} />
-          </View>
-          {sheet && <CloseSheetOnLeave />}
-          {sheet}
-          <NoticeHost />
+          <SheetHost>
+            {(isCovered) => (
+              <>
+                <Stack screenOptions={NO_HEADER} />
+                <NoticeHost isCovered={isCovered} />
+                <ShieldNewScreens />
+              </>
+            )}
+          </SheetHost>
         </View>
       </View>
     </ThemeProvider>
   );
 }
 
-/** Closes the open sheet if a link or the browser's Back leaves its screen. */
-function CloseSheetOnLeave(): null {
-  const { sheets } = useCore();
+/** Raises the shield when a page opens or closes. Tabs stay put, and need none. */
+function ShieldNewScreens(): ReactElement | null {
   const path = usePathname();
-  const [openedOn] = useState(path);
-  useEffect(() => {
-    if (path !== openedOn) sheets.close();
-  }, [path, openedOn, sheets]);
-  return null;
+  const page = asTabPath(path) ? 'tabs' : path;
+  const [shown, setShown] = useState({ page, changes: 0 });
+  if (shown.page !== page) setShown({ page, changes: shown.changes + 1 });
+  return shown.changes > 0 ? <TapShield key={shown.changes} /> : null;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -72,5 +66,4 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: COLUMN_WIDTH,
     overflow: 'hidden',
   },
-  screens: { flex: 1 },
 }));

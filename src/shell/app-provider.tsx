@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { CoreContext } from '@/core/core-context';
 import { AdsContext } from '@/features/ads/ad-banner';
 import { BusContext } from '@/features/bus/presentation/bus-context';
+import { RoutesContext } from '@/features/bus/presentation/routes-context';
 import { NearbyContext } from '@/features/nearby/presentation/nearby-context';
 import { RailContext } from '@/features/rail/presentation/rail-context';
 import { SavedContext } from '@/features/saved/presentation/saved-context';
@@ -24,15 +25,17 @@ export function AppProvider({
     <RunningAppContext value={running}>
       <CoreContext value={app.core}>
         <BusContext value={app.bus}>
-          <NearbyContext value={app.nearby}>
-            <RailContext value={app.rail}>
-              <SavedContext value={app.saved}>
-                <SearchContext value={app.search}>
-                  <AdsContext value={app.ads}>{children}</AdsContext>
-                </SearchContext>
-              </SavedContext>
-            </RailContext>
-          </NearbyContext>
+          <RoutesContext value={app.routes}>
+            <NearbyContext value={app.nearby}>
+              <RailContext value={app.rail}>
+                <SavedContext value={app.saved}>
+                  <SearchContext value={app.search}>
+                    <AdsContext value={app.ads}>{children}</AdsContext>
+                  </SearchContext>
+                </SavedContext>
+              </RailContext>
+            </NearbyContext>
+          </RoutesContext>
         </BusContext>
       </CoreContext>
     </RunningAppContext>

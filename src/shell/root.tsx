@@ -7,7 +7,8 @@ import {
   type ReactNode,
 } from 'react';
 import { useColorScheme } from 'react-native';
-import { SchemeContext } from '@/core/theme/theme';
+import { useSystemTextScale } from '@/core/theme/fonts';
+import { SchemeContext, TextScaleContext } from '@/core/theme/theme';
 import { AppProvider } from './app-provider';
 import { askEarly } from './ask-early';
 import { findFirstPath } from './first-path';
@@ -27,21 +28,27 @@ export function Root({ running, routes }: RootProps): ReactElement | null {
     void findFirstPath(app.lastTab).then((path) =>
       askEarly(app, path).finally(() => setFirstPath(path)),
     );
-    // Android can build the screens anew while the app lives on.
-    return () => running.store.getState().core.sheets.close();
+    const timer = setTimeout(app.core.firstTimes.report, 500);
+    return () => clearTimeout(timer);
   }, [running]);
 
   if (!firstPath) return null;
   return (
     <AppProvider running={running}>
-      <SystemScheme>
+      <SystemLook>
         <ExpoRoot context={routes} location={firstPath} />
-      </SystemScheme>
+      </SystemLook>
     </AppProvider>
   );
 }
 
-function SystemScheme({ children }: { children: ReactNode }): ReactElement {
+function SystemLook({ children }: { children: ReactNode }): ReactElement {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return <SchemeContext value={scheme}>{children}</SchemeContext>;
+  return (
+    <SchemeContext value={scheme}>
+      <TextScaleContext value={useSystemTextScale()}>
+        {children}
+      </TextScaleContext>
+    </SchemeContext>
+  );
 }

@@ -25,6 +25,7 @@ export function startApp(): RunningApp {
         topic: 'erase',
         text: isErased ? strings.about.erased : strings.about.eraseFailed,
       });
+      next.core.firstTimes.report();
       store.setState(next, true);
     },
   };

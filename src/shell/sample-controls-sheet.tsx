@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useStore, type StoreApi } from 'zustand';
-import { useCore } from '@/core/core-context';
 import { strings } from '@/core/strings';
 import { Button } from '@/core/ui/button';
 import { SectionTitle } from '@/core/ui/section-title';
 import { Segmented } from '@/core/ui/segmented';
-import { Sheet } from '@/core/ui/sheet';
+import type { SheetControl } from '@/core/ui/sheet/control';
+import { Sheet } from '@/core/ui/sheet/sheet';
 import type { SampleFault } from '@/features/bus/data/sample-source';
 import { useBus } from '@/features/bus/presentation/bus-context';
 
 interface SampleControlsProps {
+  control: SheetControl;
   /** These two are missing where the source is not the sample. */
   busFault?: StoreApi<SampleFault>;
   isRailFailing?: StoreApi<boolean>;
@@ -19,15 +20,15 @@ interface SampleControlsProps {
 
 /** Tells the local sources to fail, so that those states can be seen. */
 export function SampleControlsSheet({
+  control,
   busFault,
   isRailFailing,
   isAdFailing,
   onSendPush,
 }: SampleControlsProps): ReactElement {
-  const { sheets } = useCore();
   const text = strings.sample;
   return (
-    <Sheet title={text.label} subtitle={text.subtitle}>
+    <Sheet control={control} title={text.label} subtitle={text.subtitle}>
       {busFault && <BusFaultChoice fault={busFault} />}
       {isRailFailing && (
         <HealthChoice label={text.railSources} isFailing={isRailFailing} />
@@ -37,7 +38,7 @@ export function SampleControlsSheet({
         kind="secondary"
         label={text.sendPush}
         onPress={() => {
-          sheets.close();
+          control.close();
           onSendPush();
         }}
       />

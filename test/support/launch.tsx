@@ -7,13 +7,15 @@ import {
   render,
   screen,
 } from 'expo-router/testing-library';
-import { createFakeFeed, FAKE_KEY } from '../../scripts/fake-feed/fake-feed';
+import { FAKE_KEY } from '../../scripts/fake-feed/fake-feed';
 import { readSettings } from '../../scripts/settings';
+import { SETTLE_MS } from '../../src/core/ui/tap-shield';
 import { Root } from '../../src/shell/root';
 import { startApp } from '../../src/shell/running-app';
 import { phone } from './phone';
 import { storedList } from './saved-items';
 
+export { calls, feed } from './feed';
 export { screen };
 
 /** 08:00:00 in Singapore. */
@@ -22,25 +24,9 @@ export const START = Date.parse('2027-01-06T08:00:00+08:00');
 export const LIVE = { LTA_ACCOUNT_KEY: FAKE_KEY };
 export const SAMPLE = {};
 
-/** What answers the app's `fetch`, and every call that it got. */
-export let feed = createFakeFeed();
-export let calls: { url: string; init: RequestInit }[] = [];
-
 let running;
 
-beforeEach(() => {
-  jest.useFakeTimers({ now: START });
-  feed = createFakeFeed();
-  calls = [];
-  globalThis.fetch = async (url, init) => {
-    calls.push({ url, init });
-    const answer = feed.answer(new URL(url), init.headers.AccountKey);
-    if (feed.delayMs) await new Promise((go) => setTimeout(go, feed.delayMs));
-    if (typeof answer === 'string') return new Promise(() => {});
-    const [status, body] = answer;
-    return { status, ok: status === 200, json: async () => JSON.parse(body) };
-  };
-});
+beforeEach(() => void jest.useFakeTimers({ now: START }));
 
 /** Lets time pass in small steps, so that React renders between them. */
 export async function wait(ms = 300) {
@@ -83,11 +69,23 @@ export async function open(path) {
   await wait();
 }
 
+const isShielded = () =>
+  screen.queryAllByTestId('tap-shield', { includeHiddenElements: true })
+    .length > 0;
+
+/** A tap with no pause after it. Like a real one, it is lost on a shield. */
+export async function tapAtOnce(target) {
+  if (isShielded()) return;
+  const element =
+    typeof target === 'string' ? screen.getByText(target) : target;
+  await act(async () => fireEvent.press(element));
+}
+
+/** An unhurried tap: it waits for the screen to settle, before and after. */
 export async function tap(target) {
-  fireEvent.press(
-    typeof target === 'string' ? screen.getByText(target) : target,
-  );
-  await wait(400);
+  if (isShielded()) await wait(SETTLE_MS + 100);
+  await tapAtOnce(target);
+  await wait(SETTLE_MS + 100);
 }
 
 export const tapTab = (name) => tap(screen.getByRole('tab', { name }));

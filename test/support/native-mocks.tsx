@@ -1,6 +1,6 @@
 // Stands in for native code only. Everything above it is the real app.
 import 'react-native-gesture-handler/jestSetup';
-import { phone as mockPhone, resetPhone } from './phone';
+import { listen as mockListen, phone as mockPhone, resetPhone } from './phone';
 
 beforeEach(() => {
   resetPhone();
@@ -8,11 +8,6 @@ beforeEach(() => {
     throw new Error('A test must answer its own requests.');
   };
 });
-
-const mockListen = (listeners, listener) => {
-  listeners.add(listener);
-  return { remove: () => listeners.delete(listener) };
-};
 
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),
@@ -88,48 +83,16 @@ jest.mock('react-native/Libraries/AppState/AppState', () => ({
   },
 }));
 
-jest.mock('expo-location', () => ({
-  Accuracy: { High: 4 },
-  hasServicesEnabledAsync: async () => mockPhone.isLocationOn,
-  getForegroundPermissionsAsync: async () => mockPhone.permission,
-  requestForegroundPermissionsAsync: async () =>
-    (mockPhone.permission = mockPhone.permissionAnswer),
-  getLastKnownPositionAsync: async () =>
-    mockPhone.lastKnownPosition && { coords: mockPhone.lastKnownPosition },
-  getCurrentPositionAsync: () =>
-    new Promise((resolve) => {
-      if (mockPhone.position) resolve({ coords: mockPhone.position });
-    }),
-  watchPositionAsync: async (_, listener) =>
-    mockListen(mockPhone.positionListeners, listener),
-}));
-
-jest.mock('@maplibre/maplibre-react-native', () => {
-  const { useImperativeHandle } = require('react');
-  const { View } = require('react-native');
-  return {
-    Map: function Map({ ref, ...props }) {
-      useImperativeHandle(ref, () => ({ getZoom: async () => 14 }));
-      if (mockPhone.isMapBroken) throw new Error('No graphics');
-      return <View testID="native-map" {...props} />;
-    },
-    GeoJSONSource: (props) => <View testID="map-markers" {...props} />,
-    Camera: () => null,
-    Layer: () => null,
-    TransformRequestManager: {
-      addHeader: ({ name, value }) => (mockPhone.mapHeaders[name] = value),
-    },
-    OfflineManager: {
-      clearAmbientCache: async () => void mockPhone.tileCacheClears++,
-    },
-  };
-});
-
+// It has no layout to slide in, so it is in place at once.
 jest.mock('@gorhom/bottom-sheet', () => {
+  const { useEffect } = require('react');
   const { ScrollView, View } = require('react-native');
   return {
     __esModule: true,
-    default: ({ children }) => <View testID="sheet">{children}</View>,
+    default: function BottomSheet({ children, onChange }) {
+      useEffect(() => onChange(0));
+      return <View testID="sheet">{children}</View>;
+    },
     BottomSheetScrollView: ScrollView,
   };
 });

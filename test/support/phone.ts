@@ -52,3 +52,9 @@ export const phoneStorage = {
     keys.forEach((key) => phone.storage.delete(key));
   },
 };
+
+/** Adds a listener as a native module does. */
+export function listen(listeners, listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}

@@ -1,4 +1,4 @@
-import { grouped, plural } from './format';
+import { plural } from './format';
 
 const operators: Record<string, string> = {
   SBST: 'SBS Transit',
@@ -8,15 +8,6 @@ const operators: Record<string, string> = {
 };
 
 export const bus = {
-  directory: {
-    loading: 'Loading stop list…',
-    progress: (count: number): string => `${plural(count, 'stop')} so far`,
-    offline: 'Connect to the internet to load bus stops.',
-    offlineDetail: 'They load by themselves once you are online.',
-    failed: 'The stop list could not be loaded.',
-    tooLarge: (limit: number): string =>
-      `It has more than the ${grouped(limit)} stops that this app can hold.`,
-  },
   stop: (code: string): string => `Stop ${code}`,
   badCode: 'That is not a bus stop code.',
   notListed: (code: string): string => `Stop ${code} is not in the stop list.`,

@@ -4,7 +4,21 @@ import { bus } from './bus';
 import { common } from './common';
 import { nearby } from './nearby';
 import { rail } from './rail';
+import { routes } from './routes';
 import { saved } from './saved';
 import { search } from './search';
+import { stopList } from './stop-list';
+import { transfer } from './transfer';
 
-export const strings = { ...common, about, bus, nearby, rail, saved, search };
+export const strings = {
+  ...common,
+  about,
+  bus,
+  nearby,
+  rail,
+  routes,
+  saved,
+  search,
+  stopList,
+  transfer,
+};

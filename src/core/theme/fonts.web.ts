@@ -1,6 +1,7 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Asset } from 'expo-asset';
+import { useSyncExternalStore } from 'react';
 
 const FILES = { Inter: Inter_400Regular, InterSemiBold: Inter_600SemiBold };
 const DEFAULT_BROWSER_FONT_SIZE = 16;
@@ -15,9 +16,30 @@ export const fontFamily = {
   bold: 'InterSemiBold, sans-serif',
 };
 
-export const textScale: number =
+const readTextScale = (): number =>
   parseFloat(getComputedStyle(document.documentElement).fontSize) /
   DEFAULT_BROWSER_FONT_SIZE;
 
+let textScale = readTextScale();
+
+/** No event tells of a new font size, but an element sized by it resizes. */
+function watchTextScale(onChange: () => void): () => void {
+  const gauge = document.createElement('div');
+  gauge.style.cssText = 'position: fixed; width: 1rem; visibility: hidden';
+  const observer = new ResizeObserver(() => {
+    textScale = readTextScale();
+    onChange();
+  });
+  observer.observe(document.body.appendChild(gauge));
+  return () => {
+    observer.disconnect();
+    gauge.remove();
+  };
+}
+
+export const useSystemTextScale = (): number =>
+  useSyncExternalStore(watchTextScale, () => textScale);
+
+/** A CSS length, which a browser takes where a phone takes a number. */
 export const fontSize = (points: number, maxScale: number): number =>
-  points * Math.min(textScale, maxScale);
+  `min(${points / DEFAULT_BROWSER_FONT_SIZE}rem, ${points * maxScale}px)` as unknown as number;

@@ -14,6 +14,8 @@ const light = {
   blueTint: 'rgba(7, 114, 255, 0.14)',
   amberTint: 'rgba(242, 184, 75, 0.22)',
   redTint: 'rgba(255, 131, 120, 0.16)',
+  /** A title slab, solid so that content can scroll under it. */
+  slab: '#E2F1DF',
   hairline: 'rgba(17, 17, 17, 0.12)',
   frost: 'rgba(255, 255, 255, 0.88)',
 };
@@ -41,6 +43,7 @@ export const palettes: Record<Scheme, Palette> = {
     tint: 'rgba(244, 244, 242, 0.1)',
     blueTint: 'rgba(7, 114, 255, 0.24)',
     amberTint: 'rgba(242, 184, 75, 0.14)',
+    slab: '#1B2E20',
     hairline: 'rgba(244, 244, 242, 0.14)',
     frost: 'rgba(28, 31, 29, 0.9)',
   },

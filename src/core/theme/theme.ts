@@ -16,17 +16,31 @@ export const SchemeContext = createContext<Scheme>('light');
 
 export const useScheme = (): Scheme => use(SchemeContext);
 
+/** Text grows with the user's setting up to this many times its size. */
+export const MAX_TEXT_SCALE = 2;
+
+export const TextScaleContext = createContext(1);
+
+/** The user's text size, for sizing what must grow with the text. */
+export const useTextScale = (): number =>
+  Math.min(use(TextScaleContext), MAX_TEXT_SCALE);
+
 export function usePalette(): Palette {
   return palettes[useScheme()];
 }
 
-/** Makes a hook that gives a style sheet for the current colour scheme. */
+/** Makes a hook that gives a style sheet for the colour scheme and text size. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
-  build: (colors: Palette) => T,
+  build: (colors: Palette, textScale: number) => T,
 ): () => T {
-  const sheets: Partial<Record<Scheme, T>> = {};
+  const sheets: Record<string, T> = {};
+  const sheetFor = (scheme: Scheme, textScale: number): T =>
+    (sheets[scheme + textScale] ??= StyleSheet.create(
+      build(palettes[scheme], textScale),
+    ));
   return function useStyles() {
     const scheme = useScheme();
-    return (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
+    const textScale = useTextScale();
+    return sheetFor(scheme, textScale);
   };
 }

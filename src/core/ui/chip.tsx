@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
-import { textScale } from '../theme/fonts';
 import { radius, space, themedStyles } from '../theme/theme';
 import { Row } from './row';
 
-export const CHIP_HEIGHT = 20 * textScale + 10;
+export const CHIP_HEIGHT = 30;
 
 /** A small tinted pill around a value. */
 export function Chip({ style, ...props }: ViewProps): ReactElement {

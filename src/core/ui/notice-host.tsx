@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -9,25 +9,47 @@ import { SECOND } from '../time';
 import { Button } from './button';
 import { Frosted } from './frosted';
 import { Row } from './row';
+import { TapShield } from './tap-shield';
 import { Text } from './text';
 
 const SHOWN_MS = 5 * SECOND;
 const SHOWN_UNDER_SCREEN_READER_MS = 20 * SECOND;
 
-/** Draws the notices above the tab bar. */
-export function NoticeHost(): ReactElement {
+/**
+ * Draws the notices above the tab bar. While a sheet covers the screen they
+ * wait, and get their whole time once it has gone.
+ */
+export function NoticeHost({
+  isCovered,
+}: {
+  isCovered: boolean;
+}): ReactElement {
+  const [actionCount, setActionCount] = useState(0);
   const shown = useStore(useCore().notices.store, (state) => state.shown);
   const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + space.s;
   return (
-    <View aria-live="polite" style={[styles.host, { bottom }]}>
-      {shown.map((notice) => (
-        <NoticeCard key={notice.topic} notice={notice} />
-      ))}
-    </View>
+    <>
+      <View aria-live="polite" style={[styles.host, { bottom }]}>
+        {!isCovered &&
+          shown.map((notice) => (
+            <NoticeCard
+              key={notice.topic}
+              notice={notice}
+              onAction={() => setActionCount(actionCount + 1)}
+            />
+          ))}
+      </View>
+      {actionCount > 0 && <TapShield key={actionCount} />}
+    </>
   );
 }
 
-function NoticeCard({ notice }: { notice: Notice }): ReactElement {
+interface NoticeCardProps {
+  notice: Notice;
+  onAction(): void;
+}
+
+function NoticeCard({ notice, onAction }: NoticeCardProps): ReactElement {
   const { notices } = useCore();
 
   useEffect(() => {
@@ -65,7 +87,10 @@ function NoticeCard({ notice }: { notice: Notice }): ReactElement {
           <Button
             kind="link"
             label={notice.action.label}
-            onPress={notice.action.run}
+            onPress={() => {
+              onAction();
+              notice.action?.run();
+            }}
           />
         )}
       </Row>

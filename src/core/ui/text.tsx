@@ -7,9 +7,7 @@ import {
 } from 'react-native';
 import { fontFamily, fontSize } from '../theme/fonts';
 import type { TextColor } from '../theme/palettes';
-import { themedStyles } from '../theme/theme';
-
-const MAX_SCALE = 2;
+import { MAX_TEXT_SCALE, themedStyles } from '../theme/theme';
 
 /** Font size and line height. */
 const SIZES = {
@@ -26,7 +24,10 @@ type TextSize = keyof typeof SIZES;
 const typeStyles: Record<string, TextStyle> = {};
 
 /** The style for a size, which grows with the user's setting up to `maxScale`. */
-export function typeStyle(size: TextSize, maxScale = MAX_SCALE): TextStyle {
+export function typeStyle(
+  size: TextSize,
+  maxScale = MAX_TEXT_SCALE,
+): TextStyle {
   const [points, lineHeight] = SIZES[size];
   return (typeStyles[size + maxScale] ??= StyleSheet.create({
     type: {
@@ -53,7 +54,7 @@ export function Text({
   color = 'text',
   bold,
   tabular,
-  maxFontSizeMultiplier = MAX_SCALE,
+  maxFontSizeMultiplier = MAX_TEXT_SCALE,
   style,
   ...props
 }: TextProps): ReactElement {

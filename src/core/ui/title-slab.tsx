@@ -10,8 +10,6 @@ import { Text } from './text';
 interface TitleSlabProps {
   title: string;
   subtitle?: string;
-  /** A tab's title, which is set larger than a page's. */
-  large?: boolean;
   onBack?(): void;
   children?: ReactNode;
 }
@@ -20,22 +18,21 @@ interface TitleSlabProps {
 export function TitleSlab({
   title,
   subtitle,
-  large,
   onBack,
   children,
 }: TitleSlabProps): ReactElement {
   const styles = useStyles();
   return (
-    <Row style={styles.slab}>
+    <Row gap={space.xs} style={styles.slab}>
       {onBack && (
         <IconButton glyph={ChevronLeft} label={strings.back} onPress={onBack} />
       )}
       <View style={styles.titles}>
         <Text
           role="heading"
-          size={large ? 'display' : 'title'}
+          size={subtitle ? 'headline' : 'title'}
           bold
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={1.4}
         >
           {title}
         </Text>
@@ -52,12 +49,12 @@ export function TitleSlab({
 
 const useStyles = themedStyles((colors) => ({
   slab: {
-    minHeight: 64,
-    margin: space.side,
-    marginVertical: space.s,
-    padding: 10,
+    minHeight: 52,
+    marginHorizontal: space.side,
+    marginVertical: 6,
+    padding: space.xs,
     borderRadius: radius.slab,
-    backgroundColor: colors.tint,
+    backgroundColor: colors.slab,
   },
-  titles: { flex: 1, paddingHorizontal: space.xs },
+  titles: { flex: 1, paddingHorizontal: space.s },
 }));

@@ -1,26 +1,33 @@
 import type { ReactElement } from 'react';
-import { useCore } from '@/core/core-context';
 import { strings } from '@/core/strings';
 import { Button } from '@/core/ui/button';
-import { Sheet } from '@/core/ui/sheet';
+import type { SheetControl } from '@/core/ui/sheet/control';
+import { Sheet } from '@/core/ui/sheet/sheet';
 import { Text } from '@/core/ui/text';
 
+interface EraseSheetProps {
+  control: SheetControl;
+  onErase(): void;
+}
+
 /** Asks before erasing everything. */
-export function EraseSheet({ onErase }: { onErase(): void }): ReactElement {
-  const { sheets } = useCore();
+export function EraseSheet({
+  control,
+  onErase,
+}: EraseSheetProps): ReactElement {
   const text = strings.about;
   return (
-    <Sheet title={text.eraseQuestion}>
+    <Sheet control={control} title={text.eraseQuestion}>
       <Text>{text.eraseDetail}</Text>
       <Button
         kind="danger"
         label={text.eraseConfirm}
         onPress={() => {
-          sheets.close();
+          control.close();
           onErase();
         }}
       />
-      <Button kind="secondary" label={strings.cancel} onPress={sheets.close} />
+      <Button kind="secondary" label={strings.cancel} onPress={control.close} />
     </Sheet>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useCore } from '@/core/core-context';
 import { goBack } from '@/core/links';
 import { strings } from '@/core/strings';
 import { Button } from '@/core/ui/button';
@@ -7,6 +6,7 @@ import { Card } from '@/core/ui/card';
 import { Message } from '@/core/ui/message';
 import { Screen } from '@/core/ui/screen';
 import { ScrollPage } from '@/core/ui/scroll-page';
+import { useSheetControl } from '@/core/ui/sheet/control';
 import { Text } from '@/core/ui/text';
 import { TitleSlab } from '@/core/ui/title-slab';
 import { Credits } from './credits';
@@ -15,7 +15,7 @@ import { OnlineMapSwitch } from './online-map-switch';
 
 /** The promise in plain words, the user's two controls, and the credits. */
 export function PrivacyScreen({ onErase }: { onErase(): void }): ReactElement {
-  const { sheets } = useCore();
+  const eraseSheet = useSheetControl();
   const text = strings.about;
   return (
     <Screen>
@@ -33,13 +33,10 @@ export function PrivacyScreen({ onErase }: { onErase(): void }): ReactElement {
           </Card>
         ))}
         <OnlineMapSwitch />
-        <Button
-          kind="danger"
-          label={text.erase}
-          onPress={() => sheets.open(<EraseSheet onErase={onErase} />)}
-        />
+        <Button kind="danger" label={text.erase} onPress={eraseSheet.open} />
         <Credits />
       </ScrollPage>
+      <EraseSheet control={eraseSheet} onErase={onErase} />
     </Screen>
   );
 }

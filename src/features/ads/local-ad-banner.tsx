@@ -7,9 +7,8 @@ import { themedStyles } from '@/core/theme/theme';
 import { Text } from '@/core/ui/text';
 import type { AdBanner, AdBannerProps } from './ad-banner';
 
-/** A standard banner is 320 × 50, and an adaptive one keeps that shape. */
-const heightFor = (width: number): number =>
-  Math.min(Math.max(Math.round((width * 50) / 320), 50), 60);
+/** A phone's standard banner is 50 pt high, and a wider window's is 60. */
+const heightFor = (width: number): number => (width < 468 ? 50 : 60);
 
 export interface LocalAdBanner extends AdBanner {
   /** Set it to make the banner report a failed load. */

@@ -13,7 +13,7 @@ export function DirectoryStatus(): ReactElement | null {
   const { directory } = useBus();
   const state = useStore(directory.store);
   const isOnline = useIsOnline();
-  const text = strings.bus.directory;
+  const text = strings.stopList;
 
   if (state.status === 'ready' || state.status === 'opening') return null;
   if (!isOnline) {

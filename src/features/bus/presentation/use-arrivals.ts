@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useIsOnline, useNow } from '@/core/core-context';
+import { useIsOnline, useNow, useReportFirstTimes } from '@/core/core-context';
 import { formatMoment } from '@/core/time';
 import { freshnessOf, type Freshness } from '../domain/freshness';
 import { serviceRows, type ServiceRow } from '../domain/service-rows';
@@ -32,6 +32,7 @@ export function useArrivals(
     () => (reply && isUsable ? serviceRows(reply.services, picked) : []),
     [reply, isUsable, picked],
   );
+  useReportFirstTimes(status !== 'waiting');
   const isOutOfService = status === 'live' && reply?.services.length === 0;
   return { status, rows, isOutOfService, updatedAt };
 }

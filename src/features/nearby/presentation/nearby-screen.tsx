@@ -102,7 +102,7 @@ export function NearbyScreen({ banner }: { banner: ReactNode }): ReactElement {
 
   return (
     <Screen isTab>
-      <TitleSlab large title={strings.tabs.nearby}>
+      <TitleSlab title={strings.tabs.nearby}>
         <RefreshButton pull={pull} />
         <InfoButton />
       </TitleSlab>

@@ -1,24 +1,25 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useCore } from '@/core/core-context';
 import { strings } from '@/core/strings';
 import { ListRow } from '@/core/ui/list-row';
-import { Sheet } from '@/core/ui/sheet';
+import type { SheetControl } from '@/core/ui/sheet/control';
+import { Sheet } from '@/core/ui/sheet/sheet';
 import type { ItemAction } from './use-item-actions';
 
 interface ItemMenuSheetProps {
+  control: SheetControl;
   title: string;
   actions: ItemAction[];
 }
 
 /** The plain equivalent of each gesture on a card. */
 export function ItemMenuSheet({
+  control,
   title,
   actions,
 }: ItemMenuSheetProps): ReactElement {
-  const { sheets } = useCore();
   return (
-    <Sheet title={title}>
+    <Sheet control={control} title={title}>
       <View>
         {actions.map(({ name, glyph, run }) => (
           <ListRow
@@ -27,7 +28,7 @@ export function ItemMenuSheet({
             name={strings.saved[name]}
             color={name === 'delete' ? 'red' : 'text'}
             onPress={() => {
-              sheets.close();
+              control.close();
               run();
             }}
           />

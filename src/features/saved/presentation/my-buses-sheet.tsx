@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { strings } from '@/core/strings';
 import { Callout } from '@/core/ui/callout';
 import { ListRow } from '@/core/ui/list-row';
-import { Sheet } from '@/core/ui/sheet';
+import type { SheetControl } from '@/core/ui/sheet/control';
+import { Sheet } from '@/core/ui/sheet/sheet';
 import { Shimmer } from '@/core/ui/shimmer';
 import { Text } from '@/core/ui/text';
 import { compareServiceNos } from '@/features/bus/domain/service-rows';
@@ -20,7 +21,13 @@ import { useItemNames } from './use-place-name';
 import { useServicePicks } from './use-service-picks';
 
 /** Picks a stop's services: those running, and those picked when it opened. */
-export function MyBusesSheet({ item }: { item: SavedItem }): ReactElement {
+export function MyBusesSheet({
+  item,
+  control,
+}: {
+  item: SavedItem;
+  control: SheetControl;
+}): ReactElement {
   const { arrivals } = useBus();
   const stops = useStopsByCode();
   const picks = useServicePicks(item.refId);
@@ -37,7 +44,11 @@ export function MyBusesSheet({ item }: { item: SavedItem }): ReactElement {
       .join(', ');
 
   return (
-    <Sheet title={strings.saved.myBuses} subtitle={useItemNames(item).title}>
+    <Sheet
+      control={control}
+      title={strings.saved.myBuses}
+      subtitle={useItemNames(item).title}
+    >
       <Text color="secondary">{strings.saved.pickHint}</Text>
       {status === 'unavailable' && <Callout title={strings.bus.unavailable} />}
       {status === 'waiting' && <Shimmer label={strings.bus.loadingTimes} />}

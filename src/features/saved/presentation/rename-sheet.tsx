@@ -1,10 +1,10 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { useCore } from '@/core/core-context';
 import { strings } from '@/core/strings';
 import { dotted } from '@/core/strings/format';
 import { Button } from '@/core/ui/button';
-import { Sheet } from '@/core/ui/sheet';
+import type { SheetControl } from '@/core/ui/sheet/control';
+import { Sheet } from '@/core/ui/sheet/sheet';
 import { Text } from '@/core/ui/text';
 import { TextField } from '@/core/ui/text-field';
 import { MAX_LABEL_LENGTH, parseLabel } from '../domain/label';
@@ -13,9 +13,14 @@ import { useSaved } from './saved-context';
 import { useItemNames } from './use-place-name';
 
 /** Edits a label. One that is too long is refused, never cut. */
-export function RenameSheet({ item }: { item: SavedItem }): ReactElement {
+export function RenameSheet({
+  item,
+  control,
+}: {
+  item: SavedItem;
+  control: SheetControl;
+}): ReactElement {
   const list = useSaved();
-  const { sheets } = useCore();
   const { name } = useItemNames(item);
   const [typed, setTyped] = useState(item.label ?? '');
   const field = useRef<TextInput>(null);
@@ -25,11 +30,12 @@ export function RenameSheet({ item }: { item: SavedItem }): ReactElement {
   function submit(): void {
     if (parsed.isTooLong) return;
     list.rename(item.id, typed);
-    sheets.close();
+    control.close();
   }
 
   return (
     <Sheet
+      control={control}
       title={text.rename}
       subtitle={dotted(name, item.kind === 'bus_stop' && item.refId)}
       layout="tall"

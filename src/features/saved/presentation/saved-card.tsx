@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCore } from '@/core/core-context';
 import { openStation, openStop } from '@/core/links';
 import { strings } from '@/core/strings';
 import { space } from '@/core/theme/theme';
@@ -8,6 +7,7 @@ import { Button } from '@/core/ui/button';
 import { Card } from '@/core/ui/card';
 import { IconButton } from '@/core/ui/icon-button';
 import { More } from '@/core/ui/row-glyphs';
+import { useSheetControl } from '@/core/ui/sheet/control';
 import { Touchable } from '@/core/ui/touchable';
 import {
   useBus,
@@ -16,6 +16,8 @@ import {
 import type { SavedItem } from '../domain/saved-item';
 import { StationContents, StopContents } from './card-contents';
 import { ItemMenuSheet } from './item-menu-sheet';
+import { MyBusesSheet } from './my-buses-sheet';
+import { RenameSheet } from './rename-sheet';
 import { useItemActions, type ItemInList } from './use-item-actions';
 import { useItemNames, usePlaceName } from './use-place-name';
 
@@ -40,10 +42,15 @@ export const SavedCard = memo(function SavedCard({
   ...inList
 }: SavedCardProps) {
   const { item } = inList;
-  const { sheets } = useCore();
+  const menu = useSheetControl();
+  const rename = useSheetControl();
+  const myBuses = useSheetControl();
   const { title } = useItemNames(item);
   const absence = useAbsence(item);
-  const actions = useItemActions(inList);
+  const actions = useItemActions(inList, {
+    rename: rename.open,
+    myBuses: myBuses.open,
+  });
   const run = (name: string): void =>
     actions.find((action) => action.name === name)?.run();
   const onTap = (respond: () => void) => (): void => {
@@ -75,11 +82,16 @@ export const SavedCard = memo(function SavedCard({
           glyph={More}
           color="secondary"
           label={strings.saved.menu(title)}
-          onPress={onTap(() =>
-            sheets.open(<ItemMenuSheet title={title} actions={actions} />),
-          )}
+          onPress={onTap(menu.open)}
         />
       </View>
+      <ItemMenuSheet control={menu} title={title} actions={actions} />
+      {rename.phase !== 'closed' && (
+        <RenameSheet control={rename} item={item} />
+      )}
+      {myBuses.phase !== 'closed' && (
+        <MyBusesSheet control={myBuses} item={item} />
+      )}
       {absence && (
         <View style={styles.delete}>
           <Button

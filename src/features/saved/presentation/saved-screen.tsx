@@ -34,7 +34,7 @@ export function SavedScreen(): ReactElement {
 
   return (
     <Screen isTab>
-      <TitleSlab large title={strings.tabs.saved}>
+      <TitleSlab title={strings.tabs.saved}>
         {items.length > 0 && (
           <Text size="caption" color="secondary" maxFontSizeMultiplier={1.4}>
             {text.count(items.length, MAX_SAVED)}

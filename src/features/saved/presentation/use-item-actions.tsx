@@ -2,12 +2,9 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCore } from '@/core/core-context';
 import type { Glyph } from '@/core/ui/icon';
 import { Bus } from '@/core/ui/row-glyphs';
 import type { SavedItem } from '../domain/saved-item';
-import { MyBusesSheet } from './my-buses-sheet';
-import { RenameSheet } from './rename-sheet';
 import { useSaved } from './saved-context';
 import { useItemNames } from './use-place-name';
 
@@ -25,25 +22,23 @@ export interface ItemInList {
 }
 
 /** What can be done to an item, for its menu and for screen readers alike. */
-export function useItemActions({
-  item,
-  index,
-  isLast,
-}: ItemInList): ItemAction[] {
+export function useItemActions(
+  { item, index, isLast }: ItemInList,
+  open: Record<'rename' | 'myBuses', () => void>,
+): ItemAction[] {
   const list = useSaved();
-  const { sheets } = useCore();
   const { title } = useItemNames(item);
 
   const actions: (ItemAction | false)[] = [
     {
       name: 'rename',
       glyph: Pencil,
-      run: () => sheets.open(<RenameSheet item={item} />),
+      run: open.rename,
     },
     item.kind === 'bus_stop' && {
       name: 'myBuses',
       glyph: Bus,
-      run: () => sheets.open(<MyBusesSheet item={item} />),
+      run: open.myBuses,
     },
     index > 0 && {
       name: 'moveUp',

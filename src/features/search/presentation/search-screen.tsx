@@ -88,7 +88,7 @@ export function SearchScreen({ banner }: { banner: ReactNode }): ReactElement {
   const isMissingStops = !stops && (filter === 'all' || filter === 'stop');
   return (
     <Screen isTab hasField>
-      <TitleSlab large title={strings.tabs.search} />
+      <TitleSlab title={strings.tabs.search} />
       <View style={pageStyles.content}>
         <SearchField onSubmit={remember} />
         <Segmented

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { strings } from '@/core/strings';
-import { textScale } from '@/core/theme/fonts';
+import { themedStyles } from '@/core/theme/theme';
 import type { TextColor } from '@/core/theme/palettes';
 import { Icon } from '@/core/ui/icon';
 import { Row } from '@/core/ui/row';
@@ -32,6 +32,7 @@ export const BusCell = memo(function BusCell({
   ownDestination,
   isStale,
 }: BusCellProps) {
+  const styles = useStyles();
   const colored = (color: TextColor): TextColor =>
     isStale ? 'secondary' : color;
 
@@ -87,6 +88,6 @@ export const BusCell = memo(function BusCell({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((_, textScale) => ({
   cell: { flexGrow: 1, flexBasis: 70 * textScale },
-});
+}));

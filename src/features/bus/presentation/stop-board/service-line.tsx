@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '@/core/core-context';
 import { strings } from '@/core/strings';
 import { dotted, spoken } from '@/core/strings/format';
-import { textScale } from '@/core/theme/fonts';
 import { space, themedStyles } from '@/core/theme/theme';
 import { Text } from '@/core/ui/text';
 import { Touchable } from '@/core/ui/touchable';
@@ -96,7 +95,7 @@ export const ServiceLine = memo(function ServiceLine({
   );
 });
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = themedStyles((colors, textScale) => ({
   row: {
     gap: space.xs,
     paddingVertical: 10,

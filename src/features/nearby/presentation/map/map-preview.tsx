@@ -1,19 +1,19 @@
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useCore } from '@/core/core-context';
 import { openStop } from '@/core/links';
 import { strings } from '@/core/strings';
 import { space, themedStyles, TOUCH_TARGET } from '@/core/theme/theme';
 import { IconButton } from '@/core/ui/icon-button';
+import { useSheetControl } from '@/core/ui/sheet/control';
 import { MapSheet } from './map-sheet';
 import { StopMap, type MapContent } from './stop-map';
 
 /** The small map. A pin opens its board, and the rest opens the full map. */
 export function MapPreview(content: MapContent): ReactElement {
   const styles = useStyles();
-  const { sheets } = useCore();
-  const expand = (): void => sheets.open(<MapSheet {...content} />);
+  const sheet = useSheetControl();
+  const expand = sheet.open;
 
   return (
     <View style={styles.preview}>
@@ -22,6 +22,7 @@ export function MapPreview(content: MapContent): ReactElement {
         view="preview"
         onTap={(stop) => (stop ? openStop(stop.code) : expand())}
       />
+      <MapSheet control={sheet} {...content} />
       <View style={styles.expand}>
         <IconButton
           plain

@@ -1,25 +1,32 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCore } from '@/core/core-context';
 import { openStop } from '@/core/links';
 import { strings } from '@/core/strings';
 import { space } from '@/core/theme/theme';
-import { Sheet } from '@/core/ui/sheet';
+import type { SheetControl } from '@/core/ui/sheet/control';
+import { Sheet } from '@/core/ui/sheet/sheet';
 import { StopMap, type MapContent } from './stop-map';
 
 /** The map at full height, free to pan and zoom. */
-export function MapSheet(content: MapContent): ReactElement {
-  const { sheets } = useCore();
+export function MapSheet({
+  control,
+  ...content
+}: MapContent & { control: SheetControl }): ReactElement {
   const { title, subtitle } = strings.nearby.map;
   return (
-    <Sheet title={title} subtitle={subtitle} layout="canvas">
+    <Sheet
+      control={control}
+      waitsForReturn
+      title={title}
+      subtitle={subtitle}
+      layout="canvas"
+    >
       <View style={styles.map}>
         <StopMap
           {...content}
           view="full"
           onTap={(stop) => {
             if (!stop) return;
-            sheets.close();
             openStop(stop.code);
           }}
         />

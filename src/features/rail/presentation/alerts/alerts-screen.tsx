@@ -22,7 +22,6 @@ export function AlertsScreen(): ReactElement {
   return (
     <Screen isTab>
       <TitleSlab
-        large
         title={strings.tabs.alerts}
         subtitle={
           updatedAt && !shown.problem ? strings.updated(updatedAt) : undefined

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '@/core/strings';
 import { dotted, spoken } from '@/core/strings/format';
-import { textScale } from '@/core/theme/fonts';
 import { space, themedStyles } from '@/core/theme/theme';
 import { Card } from '@/core/ui/card';
 import { Row } from '@/core/ui/row';
@@ -123,7 +122,7 @@ export function DirectionCard({ main, extras }: Direction): ReactElement {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = themedStyles((colors, textScale) => ({
   line: { justifyContent: 'flex-end', rowGap: 0 },
   day: { flexGrow: 1, flexBasis: 100 * textScale },
   time: { width: Math.min(72 * textScale, 128) },

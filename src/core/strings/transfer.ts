@@ -1,0 +1,1 @@
+export const transfer = { title: 'Move to a new phone' };

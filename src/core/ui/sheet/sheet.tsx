@@ -1,0 +1,55 @@
+import { Portal } from '@gorhom/portal';
+import { useIsFocused } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { SETTLE_MS } from '../tap-shield';
+import { useCover } from './sheet-host';
+import { SheetPanel, type SheetPanelProps } from './sheet-panel';
+
+interface SheetProps extends Omit<SheetPanelProps, 'isHidden'> {
+  /** It waits, hidden, while another screen is in view. Others close. */
+  waitsForReturn?: boolean;
+}
+
+/**
+ * A frosted bottom sheet that belongs to the screen that renders it.
+ *
+ * Its children are built only while it shows. They get live props, but are
+ * drawn at the root, so they cannot read their screen's navigation context.
+ */
+export function Sheet(props: SheetProps): ReactElement | null {
+  return props.control.phase === 'closed' ? null : <ShownSheet {...props} />;
+}
+
+function ShownSheet({ waitsForReturn, ...panel }: SheetProps): ReactElement {
+  const { control } = panel;
+  const isInView = useIsFocused();
+  const cover = useCover();
+
+  useEffect(() => (isInView ? cover() : undefined), [isInView, cover]);
+
+  useEffect(() => {
+    if (!isInView && !waitsForReturn) control.onClosed();
+  }, [isInView, waitsForReturn, control]);
+
+  useEffect(() => {
+    if (control.phase !== 'closing') return;
+    const timer = setTimeout(control.onClosed, SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [control]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isInView) return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      control.close();
+      return true;
+    });
+    return () => back.remove();
+  }, [isInView, control]);
+
+  return (
+    <Portal>
+      <SheetPanel {...panel} isHidden={!isInView} />
+    </Portal>
+  );
+}

@@ -1,0 +1,15 @@
+import { deviceLocation } from '@/features/nearby/data/device-location';
+import { createOnlineMapPreference } from '@/features/nearby/data/online-map-preference';
+import { createLocator } from '@/features/nearby/domain/locator';
+import type { NearbyServices } from '@/features/nearby/presentation/nearby-context';
+import type { Foundation } from './foundation';
+
+export const createNearbyServices = ({
+  settings,
+  storage,
+  device,
+}: Foundation): NearbyServices => ({
+  locator: createLocator(deviceLocation, device),
+  onlineMap: createOnlineMapPreference(storage),
+  mapTilesUrl: settings.mapTilesUrl,
+});
