@@ -3,18 +3,27 @@ import { FEED_TIMEOUT_MS } from '../../src/core/http';
 import type { Settings } from '../../src/shell/settings';
 import { FEED_PROXY_PATH } from '../settings';
 
-type Middleware = (
+export type Middleware = (
   request: IncomingMessage,
   response: ServerResponse,
   next: () => void,
 ) => void;
 
-const FEED_PATHS = ['/BusStops', '/v3/BusArrival'];
+interface Reply {
+  status: number;
+  headers?: Record<string, string>;
+  body?: string;
+}
 
-/** Forwards the two feed paths to LTA with the key, as browsers cannot. */
+const FEED_PATHS = ['/BusStops', '/BusRoutes', '/v3/BusArrival'];
+
+/** The app learns the feed's time from these. */
+const CLOCK_HEADERS = ['date', 'age'];
+
+/** Forwards the feed's paths to LTA with the key, as browsers cannot. */
 export function feedProxy({ feed }: Pick<Settings, 'feed'>): Middleware {
-  async function forward(pathAndQuery: string): Promise<[number, string]> {
-    if (!feed?.key) return [503, ''];
+  async function forward(pathAndQuery: string): Promise<Reply> {
+    if (!feed?.key) return { status: 503 };
     const reply = await fetch(feed.baseUrl + pathAndQuery, {
       headers: { AccountKey: feed.key },
       redirect: 'error',
@@ -22,8 +31,14 @@ export function feedProxy({ feed }: Pick<Settings, 'feed'>): Middleware {
       signal: AbortSignal.timeout(FEED_TIMEOUT_MS + 1000),
     });
     const body = await reply.text();
-    // LTA's error bodies can echo the key.
-    return [reply.status, reply.ok ? body : ''];
+    return {
+      status: reply.status,
+      headers: Object.fromEntries(
+        [...reply.headers].filter(([name]) => CLOCK_HEADERS.includes(name)),
+      ),
+      // LTA's error bodies can echo the key.
+      body: reply.ok ? body : undefined,
+    };
   }
 
   return (request, response, next) => {
@@ -33,9 +48,12 @@ export function feedProxy({ feed }: Pick<Settings, 'feed'>): Middleware {
       return next();
     }
     void forward(url.slice(FEED_PROXY_PATH.length))
-      .catch((): [number, string] => [502, ''])
-      .then(([status, body]) => {
+      .catch((): Reply => ({ status: 502 }))
+      .then(({ status, headers, body }) => {
+        // This computer's time must not pass for the feed's.
+        response.sendDate = false;
         response.writeHead(status, {
+          ...headers,
           'content-type': 'application/json',
           'cache-control': 'no-store',
         });
