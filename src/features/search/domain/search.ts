@@ -127,3 +127,19 @@ export function search(
   const best = [...groups].sort((a, b) => b.score - a.score)[0];
   return best ? [best, ...groups.filter((group) => group !== best)] : [];
 }
+
+export interface FoundStops {
+  /** The best match comes first. */
+  stops: BusStop[];
+  /** Nothing matches as typed, and these are the stops for a mended typo. */
+  isGuess: boolean;
+}
+
+/** Every stop that matches, with no cap. */
+export function findStops(
+  typed: string,
+  stops: readonly BusStop[],
+): FoundStops {
+  const matches = stopMatcher(stops)(collapseSpaces(typed), stops.length);
+  return { stops: matches.map(({ item }) => item), isGuess: false };
+}
