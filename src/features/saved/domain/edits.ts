@@ -1,5 +1,5 @@
 // Changes to the list, as pure functions.
-import { findPlace, MAX_SAVED, type SavedItem } from './saved-item';
+import { findPlace, MAX_SAVED, type Place, type SavedItem } from './saved-item';
 
 type Items = readonly SavedItem[];
 
@@ -46,4 +46,27 @@ export function restored(items: Items, { item, index }: Removal): Items | null {
     label: resaved?.label ?? item.label,
     services: resaved?.services.length ? resaved.services : item.services,
   });
+}
+
+/** What becomes of each place when several are added to a list. */
+export interface Additions<T extends Place> {
+  added: T[];
+  alreadySaved: T[];
+  /** The new places for which the list has no room. */
+  leftOut: T[];
+}
+
+/** A place that comes twice among `places` counts once. */
+export function planAdditions<T extends Place>(
+  items: readonly Place[],
+  places: readonly T[],
+): Additions<T> {
+  const distinct = places.filter((place) => findPlace(places, place) === place);
+  const fresh = distinct.filter((place) => !findPlace(items, place));
+  const room = Math.max(MAX_SAVED - items.length, 0);
+  return {
+    added: fresh.slice(0, room),
+    alreadySaved: distinct.filter((place) => findPlace(items, place)),
+    leftOut: fresh.slice(room),
+  };
 }

@@ -19,8 +19,12 @@ export interface SavedItem extends Place {
   createdAt: string;
 }
 
-export const findPlace = (
-  items: readonly SavedItem[],
+/** What it takes to save a place. Its label must come from `parseLabel`. */
+export type SavedDraft = Place &
+  Partial<Pick<SavedItem, 'label' | 'savedName' | 'services'>>;
+
+export const findPlace = <T extends Place>(
+  items: readonly T[],
   { kind, refId }: Place,
-): SavedItem | undefined =>
+): T | undefined =>
   items.find((item) => item.kind === kind && item.refId === refId);

@@ -1,8 +1,22 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { moved, patched, restored, without, type Removal } from './edits';
+import {
+  moved,
+  patched,
+  planAdditions,
+  restored,
+  without,
+  type Additions,
+  type Removal,
+} from './edits';
 import { parseLabel } from './label';
 import { persistentWriter } from './persistent-writer';
-import { findPlace, MAX_SAVED, type Place, type SavedItem } from './saved-item';
+import {
+  findPlace,
+  MAX_SAVED,
+  type Place,
+  type SavedDraft,
+  type SavedItem,
+} from './saved-item';
 import type { LockReason, SavedStorage } from './saved-storage';
 
 export interface SavedState {
@@ -26,6 +40,10 @@ export interface SavedList {
     place: Place,
     name: string | null,
   ): Promise<'saved' | 'full' | LockReason>;
+  /** Adds what is new and fits at the end, in one write and with one Undo. */
+  addAll(
+    drafts: readonly SavedDraft[],
+  ): Promise<Additions<SavedDraft> | LockReason>;
   remove(id: string, title: string): void;
   /** Brings back the latest delete. */
   undo(): 'restored' | 'full';
@@ -93,6 +111,23 @@ export function createSavedList(
       };
       commit({ items: [...items, item] });
       return 'saved';
+    },
+    async addAll(drafts) {
+      await load();
+      const { status, items } = getState();
+      if (status !== 'ready' && status !== 'loading') return status;
+      const additions = planAdditions(items, drafts);
+      const added = additions.added.map((draft) => ({
+        id: newId(),
+        kind: draft.kind,
+        refId: draft.refId,
+        label: draft.label ?? null,
+        savedName: draft.savedName ?? null,
+        services: draft.services ?? [],
+        createdAt: new Date().toISOString(),
+      }));
+      commit({ items: [...items, ...added] });
+      return additions;
     },
     remove(id, title) {
       const { items, removals } = getState();
