@@ -10,13 +10,13 @@ import { SaveToggle } from '@/features/saved/presentation/save-toggle';
 export { CrashScreen as ErrorBoundary } from '@/shell/crash-screen';
 
 export default function StationRoute(): ReactElement {
-  const id = String(useLocalSearchParams().id).trim().toUpperCase();
-  const station = useRail().network().station(id);
+  const { id } = useLocalSearchParams();
+  const station = useRail().network().findStation(String(id));
   if (!station) return <NotFound message={strings.rail.noStation} />;
   return (
     <StationScreen
       station={station}
-      saveToggle={<SaveToggle kind="station" refId={id} />}
+      saveToggle={<SaveToggle kind="station" refId={station.id} />}
       banner={<AdSlot />}
     />
   );

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@/core/geo';
+import { readStationCode } from './station-code';
 
 export interface LineSegment {
   name: string;
@@ -11,6 +12,8 @@ export interface RailLine {
   code: string;
   name: string;
   colour: string;
+  /** What commuters call the colour, as in "the green line". */
+  colourNames: string[];
   system: 'MRT' | 'LRT';
   /** When its latest extension opened. Older times may no longer hold. */
   extendedOn: string | null;
@@ -22,6 +25,8 @@ export interface RailStation extends Coordinates {
   name: string;
   /** An interchange has one code for each line. */
   codes: string[];
+  /** Codes that it has given up, which people still type. */
+  formerCodes?: string[];
   lineCodes: string[];
 }
 
@@ -37,6 +42,8 @@ export interface RailNetwork extends RailReference {
   line(code: string): RailLine | undefined;
   station(id: string): RailStation | undefined;
   stationAt(stationCode: string): RailStation | undefined;
+  /** The station that a link names: by id, or by any code, however typed. */
+  findStation(text: string): RailStation | undefined;
   lineAt(stationCode: string): RailLine | undefined;
   linesOf(station: RailStation): RailLine[];
 }
@@ -53,6 +60,12 @@ export function createNetwork(reference: RailReference): RailNetwork {
     line: (code) => lines.find((line) => line.code === code),
     station: (id) => stations.find((station) => station.id === id),
     stationAt: (code) => stations.find(({ codes }) => codes.includes(code)),
+    findStation(text) {
+      const key = readStationCode(text) ?? text.trim().toUpperCase();
+      return stations.find(({ id, codes, formerCodes = [] }) =>
+        [id, ...codes, ...formerCodes].includes(key),
+      );
+    },
     lineAt: (code) =>
       lines.find(({ segments }) =>
         segments.some(({ stationCodes }) => stationCodes.includes(code)),
