@@ -10,11 +10,15 @@ export const openStation = (id: string): void =>
 export const openLine = (code: string): void =>
   router.navigate({ pathname: '/line/[code]', params: { code } });
 
-/** With a stop, the page shows the way on from there. */
-export const openBusRoute = (service: string, stop?: string): void =>
+/** `to`, a destination's code, tells the directions apart where both call at the stop. */
+export const openBusRoute = (
+  service: string,
+  stop?: string,
+  to?: string,
+): void =>
   router.navigate({
     pathname: '/bus/[service]',
-    params: { service, ...(stop && { stop }) },
+    params: { service, ...(stop && { stop }), ...(to && { to }) },
   });
 
 export const openTransfer = (): void => router.navigate('/transfer');
