@@ -1,19 +1,16 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsOnline } from '../core-context';
-import { strings } from '../strings';
-import { space, themedStyles } from '../theme/theme';
-import { Icon } from './icon';
-import { Row } from './row';
-import { Text } from './text';
+import { themedStyles } from '../theme/theme';
+import { OfflineBanner } from './offline-banner';
 
 interface ScreenProps {
   /** Set on a tab's screen, where the tab bar clears the home bar for it. */
   isTab?: boolean;
   /** Keeps the content above the keyboard, which edge-to-edge Android does not. */
   hasField?: boolean;
+  /** The screen draws `OfflineBanner` itself, where it moves nothing. */
+  placesOfflineBanner?: boolean;
   children: ReactNode;
 }
 
@@ -21,11 +18,11 @@ interface ScreenProps {
 export function Screen({
   isTab,
   hasField,
+  placesOfflineBanner,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const isOnline = useIsOnline();
   const page = (
     <View
       style={[
@@ -33,14 +30,7 @@ export function Screen({
         { paddingTop: top, paddingBottom: isTab ? 0 : bottom },
       ]}
     >
-      {!isOnline && (
-        <Row role="alert" style={styles.offline}>
-          <Icon glyph={WifiOff} size={14} color="amber" />
-          <Text size="caption" color="amber" bold>
-            {strings.offline}
-          </Text>
-        </Row>
-      )}
+      {!placesOfflineBanner && <OfflineBanner />}
       {children}
     </View>
   );
@@ -58,9 +48,4 @@ export function Screen({
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  offline: {
-    justifyContent: 'center',
-    padding: space.xs,
-    backgroundColor: colors.amberTint,
-  },
 }));
