@@ -1,7 +1,8 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
-import { readSettings, ROUTER_OPTIONS } from './scripts/settings';
+import { ROUTER_OPTIONS } from './scripts/settings';
+import { loadSettings } from './scripts/settings-file';
 import { palettes } from './src/core/theme/palettes';
 
 const APP_ID = 'sg.busrailcommute.app';
@@ -58,6 +59,9 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', ROUTER_OPTIONS],
     '@maplibre/maplibre-react-native',
+    // Built with Xcode 27, an app with no scene manifest closes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './scripts/plugins/with-uncached-fetch.ts',
     [
       'expo-font',
       {
@@ -88,7 +92,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { ...readSettings() },
+  extra: { ...loadSettings().settings },
 };
 
 export default config;

@@ -1,52 +1,21 @@
 // What a phone build is allowed to do, read from the generated projects.
 import { execFileSync } from 'node:child_process';
-import {
-  cpSync,
-  mkdtempSync,
-  readFileSync,
-  rmSync,
-  symlinkSync,
-} from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { dependencies } from '../package.json';
 import reviewed from './fixtures/reviewed-dependencies.json';
+import { copyProject, EXPO_CLI } from './support/project-copy';
 
-const project = mkdtempSync(join(tmpdir(), 'native-config-'));
+const project = copyProject();
 const read = (path) =>
-  readFileSync(join(project, path), 'utf8').replace(/>\s+</g, '><');
+  readFileSync(join(project.cwd, path), 'utf8').replace(/>\s+</g, '><');
 
 beforeAll(() => {
-  for (const path of [
-    'app.config.ts',
-    'package.json',
-    'assets',
-    'scripts',
-    'src/core/theme',
-  ]) {
-    cpSync(path, join(project, path), { recursive: true });
-  }
-  symlinkSync(
-    resolve('node_modules'),
-    join(project, 'node_modules'),
-    'junction',
-  );
-  execFileSync(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'],
-    {
-      cwd: project,
-      env: {
-        ...process.env,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        CI: '1',
-      },
-      stdio: 'pipe',
-    },
-  );
+  execFileSync(process.execPath, [EXPO_CLI, 'prebuild', '--no-install'], {
+    ...project,
+    stdio: 'pipe',
+  });
 }, 180_000);
-afterAll(() => rmSync(project, { recursive: true }));
 
 test('Android: foreground location only, no backup and no updates', () => {
   const manifest = read('android/app/src/main/AndroidManifest.xml');
@@ -83,6 +52,33 @@ test('iOS: foreground location only, no tracking, no data and no updates', () =>
   expect(privacy).toContain('<key>NSPrivacyCollectedDataTypes</key><array/>');
   expect(read('ios/SGCommute/Supporting/Expo.plist')).toContain(
     '<key>EXUpdatesEnabled</key><false/>',
+  );
+});
+
+test('iOS: a scene starts the app, as Xcode 27 requires', () => {
+  expect(read('ios/SGCommute/Info.plist')).toMatch(
+    /UIApplicationSceneManifest.*<string>EXExpoAppSceneDelegate<\/string>/,
+  );
+  expect(read('ios/SGCommute/AppDelegate.swift')).toContain(
+    'class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider',
+  );
+});
+
+test('iOS: fetch gets a session with no cache, before React Native starts', () => {
+  expect(
+    read('ios/SGCommute/AppDelegate.swift').replace(/\s+/g, ' '),
+  ).toContain(
+    '-> Bool { ExpoFetchCustomExtension.setCustomURLSessionConfigurationProvider { ' +
+      'let configuration = URLSessionConfiguration.ephemeral ' +
+      'configuration.urlCache = nil return configuration }',
+  );
+  // Nothing here compiles Swift, so the call is checked against Expo's source.
+  const source = (name) => read(`node_modules/expo/ios/Fetch/${name}.swift`);
+  expect(source('ExpoFetchCustomExtension')).toContain(
+    'public static func setCustomURLSessionConfigurationProvider(_ provider: URLSessionConfigurationProvider?)',
+  );
+  expect(source('ExpoFetchModule')).toContain(
+    'URLSessionConfigurationProvider = @convention(block) () -> URLSessionConfiguration?',
   );
 });
 
