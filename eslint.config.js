@@ -92,7 +92,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/features/*/domain/**'],
+    files: ['src/features/**/domain/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-imports': [

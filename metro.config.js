@@ -4,14 +4,17 @@ const { cpSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { packageOf } = require('./scripts/package-of');
-const { feedProxy } = require('./scripts/server/feed-proxy');
+const { enhanceDevServer } = require('./scripts/server/dev-server');
 const {
-  readSettings,
+  describeFeed,
   ROUTER_OPTIONS,
   webSettings,
 } = require('./scripts/settings');
+const { loadSettings } = require('./scripts/settings-file');
 
-const settings = readSettings();
+const { settings } = loadSettings();
+console.log(describeFeed(settings));
+
 const config = getDefaultConfig(__dirname);
 
 // Expo inlines this into web bundles in place of the app config, which holds
@@ -50,7 +53,6 @@ for (const file of ['maplibre-gl.mjs', 'maplibre-gl-worker.mjs']) {
   );
 }
 
-config.server.enhanceMiddleware = (metro) => (request, response, next) =>
-  feedProxy(settings)(request, response, () => metro(request, response, next));
+config.server.enhanceMiddleware = enhanceDevServer(settings);
 
 module.exports = config;
