@@ -14,16 +14,22 @@ interface ButtonProps {
   label: string;
   onPress(): void;
   kind?: keyof typeof LABEL_COLORS;
+  testID?: string;
 }
 
 export function Button({
   label,
   onPress,
   kind = 'primary',
+  testID,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable onPress={onPress} style={[styles.button, styles[kind]]}>
+    <Touchable
+      testID={testID}
+      onPress={onPress}
+      style={[styles.button, styles[kind]]}
+    >
       <Text bold color={LABEL_COLORS[kind]} style={styles.label}>
         {label}
       </Text>
