@@ -5,21 +5,26 @@ import { NotFound } from '@/core/ui/not-found';
 import { AdSlot } from '@/features/ads/ad-slot';
 import { parseStopCode } from '@/features/bus/domain/bus-stop';
 import { StopBoardScreen } from '@/features/bus/presentation/stop-board/stop-board-screen';
+import { MyBusesButton } from '@/features/saved/presentation/my-buses-button';
 import { SaveToggle } from '@/features/saved/presentation/save-toggle';
-import { useServicePicks } from '@/features/saved/presentation/use-service-picks';
+import { useSavedItem } from '@/features/saved/presentation/saved-context';
+import { useStopFinder } from '@/features/search/presentation/use-stop-finder';
 
 export { CrashScreen as ErrorBoundary } from '@/shell/crash-screen';
 
 export default function StopRoute(): ReactElement {
   const code = parseStopCode(String(useLocalSearchParams().code));
-  const picks = useServicePicks(code ?? '');
+  const saved = useSavedItem({ kind: 'bus_stop', refId: code ?? '' });
+  const findStops = useStopFinder();
   if (!code) return <NotFound message={strings.bus.badCode} />;
   return (
     <StopBoardScreen
       key={code}
       code={code}
-      picks={picks}
+      saved={saved}
       saveToggle={<SaveToggle kind="bus_stop" refId={code} />}
+      myBuses={<MyBusesButton code={code} />}
+      findStops={findStops}
       banner={<AdSlot />}
     />
   );

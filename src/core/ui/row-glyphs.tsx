@@ -34,8 +34,4 @@ export const Bus = outlined(
     'M4 11h16M10 6.5h4M7.5 14.5h1M15.5 14.5h1M7 18v3M17 18v3',
 );
 
-export const Wheelchair = outlined(
-  `${ring(10, 3.5)}M10 8v6h6l2.5 6H21M10 10h5M6.5 11.5a5.4 5.4 0 1 0 7.5 6.5`,
-);
-
 export const More = outlined(ring(5, 12) + ring(12, 12) + ring(19, 12));

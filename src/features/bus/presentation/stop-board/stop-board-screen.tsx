@@ -1,101 +1,68 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import {
-  useCallback,
-  useDeferredValue,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { goBack, openSearch } from '@/core/links';
 import { strings } from '@/core/strings';
 import { dotted } from '@/core/strings/format';
 import { Button } from '@/core/ui/button';
-import { List } from '@/core/ui/list';
 import { Message } from '@/core/ui/message';
+import { OfflineBanner } from '@/core/ui/offline-banner';
 import { SampleTag } from '@/core/ui/sample-tag';
 import { Screen } from '@/core/ui/screen';
-import { pageStyles, ScrollPage } from '@/core/ui/scroll-page';
-import { Shimmer } from '@/core/ui/shimmer';
-import { Text } from '@/core/ui/text';
+import { ScrollPage } from '@/core/ui/scroll-page';
 import { TitleSlab } from '@/core/ui/title-slab';
 import { usePullToRefresh } from '@/core/ui/use-pull-to-refresh';
-import type { ServiceRow } from '../../domain/service-rows';
 import { useBus, useStopsByCode } from '../bus-context';
-import { DirectoryStatus } from '../directory-status';
-import { LtaCredit } from '../lta-credit';
-import { useArrivals } from '../use-arrivals';
+import { useRoutes } from '../routes-context';
+import { useServiceRows } from '../use-service-rows';
 import { useWatchBoard } from '../use-watch';
+import { BoardList } from './board-list';
 import { BoardStatus } from './board-status';
-import { ServiceLine } from './service-line';
-
-/** The services that the user picked at a stop, and how to change them. */
-export interface ServicePicks {
-  picked: readonly string[];
-  toggle(serviceNo: string): void;
-}
+import type { FindStops } from './use-board-filter';
 
 interface StopBoardScreenProps {
   code: string;
+  /** Set for a saved stop: its label and its picked services. */
+  saved?: { label: string | null; services: readonly string[] };
   saveToggle: ReactNode;
-  /** Set for a saved stop. */
-  picks?: ServicePicks;
+  myBuses: ReactNode;
+  findStops: FindStops;
   banner: ReactNode;
 }
-
-/** The rows in view stay put when a service above them comes or goes. */
-const HOLD_STILL = { disabled: false };
-
-/** A board opens on so many rows, and draws the rest as it slides in. */
-const FIRST_ROWS = 5;
-
-const keyOf = (row: ServiceRow): string => row.key;
 
 /** Every service at one stop. */
 export function StopBoardScreen({
   code,
+  saved,
   saveToggle,
-  picks,
+  myBuses,
+  findStops,
   banner,
 }: StopBoardScreenProps): ReactElement {
   const bus = useBus();
+  const routes = useRoutes();
   const stops = useStopsByCode();
   const stop = stops?.get(code);
-  const arrivals = useArrivals(code, picks?.picked);
-  const pull = usePullToRefresh(bus.arrivals.refresh);
-  const list = useRef<FlashListRef<ServiceRow>>(null);
+  const arrivals = useServiceRows(code, saved?.services);
   useWatchBoard(code);
+  const pull = usePullToRefresh(() => {
+    if (!stops) void bus.directory.sync();
+    if (routes.store.getState().status === 'failed') routes.retry();
+    return bus.arrivals.refresh();
+  });
 
-  const { status, rows, isOutOfService } = arrivals;
-  const isOpening = useDeferredValue(false, rows.length > FIRST_ROWS);
-  const isStale = status !== 'live';
-  // A stop newer than the list still has buses, and those are shown.
-  const isUnknown = stops && !stop && !rows.some((row) => row.nextBuses.length);
-
-  const toggle = picks?.toggle;
-  const onToggle = useCallback(
-    (serviceNo: string) => {
-      // Or else the list would scroll to follow its top row to its new place.
-      list.current?.prepareForLayoutAnimationRender();
-      toggle?.(serviceNo);
-    },
-    [toggle],
-  );
-  const renderRow = useCallback(
-    ({ item }: { item: ServiceRow }) => (
-      <ServiceLine row={item} isStale={isStale} onToggle={toggle && onToggle} />
-    ),
-    [isStale, toggle, onToggle],
-  );
+  // The stop may be newer than the list, so only the feed can call it unknown.
+  const isInDoubt = stops && !stop && arrivals.rows.every((row) => row.isIdle);
+  const isUnknown = isInDoubt && arrivals.isOutOfService;
+  const canSave = saved || !isInDoubt;
+  const name = stop?.description ?? strings.bus.stop(code);
 
   return (
-    <Screen>
+    <Screen placesOfflineBanner>
       <TitleSlab
-        title={stop?.description ?? strings.bus.stop(code)}
-        subtitle={stop && dotted(code, stop.roadName)}
+        title={saved?.label ?? name}
+        subtitle={dotted(saved?.label && name, stop && code, stop?.roadName)}
         onBack={goBack}
       >
-        {(!isUnknown || picks) && saveToggle}
+        {canSave && saveToggle}
       </TitleSlab>
       {bus.isSample && <SampleTag detail={strings.sample.times} />}
       {isUnknown ? (
@@ -113,36 +80,15 @@ export function StopBoardScreen({
         </ScrollPage>
       ) : (
         <>
-          <BoardStatus arrivals={arrivals} pull={pull} />
-          <List
-            ref={list}
-            testID="service-list"
-            data={isOpening ? rows.slice(0, FIRST_ROWS) : rows}
-            keyExtractor={keyOf}
-            renderItem={renderRow}
-            maintainVisibleContentPosition={HOLD_STILL}
-            {...pull}
-            ListFooterComponent={
-              <View style={pageStyles.footer}>
-                {/* LTA answers the same for a stop that does not exist. */}
-                {isOutOfService &&
-                  (stop ? (
-                    <Message title={strings.bus.noService} />
-                  ) : (
-                    <DirectoryStatus />
-                  ))}
-                {status === 'waiting' && rows.length === 0 && (
-                  <Shimmer label={strings.bus.loadingTimes} />
-                )}
-                {picks && rows.length > 0 && !isOpening && (
-                  <Text size="caption" color="secondary">
-                    {strings.bus.pickHint}
-                  </Text>
-                )}
-                {!isOpening && <LtaCredit />}
-              </View>
-            }
+          <BoardList
+            code={code}
+            arrivals={arrivals}
+            pull={pull}
+            myBuses={canSave && myBuses}
+            findStops={findStops}
           />
+          <OfflineBanner />
+          <BoardStatus arrivals={arrivals} pull={pull} />
         </>
       )}
       {banner}

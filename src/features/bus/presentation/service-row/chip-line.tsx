@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Row } from '@/core/ui/row';
+import type { ServiceRow } from '../../domain/service-rows';
+import type { StopRows } from '../use-service-rows';
+import { useRowLayout } from './row-layout';
+import { ServiceChip } from './service-chip';
+
+interface ChipLineProps {
+  rows: ServiceRow[];
+  stopCode: string;
+  arrivals: StopRows;
+  /** Follows the last chip. */
+  children?: ReactNode;
+}
+
+/** Chips side by side in a card, wrapping when they must. */
+export function ChipLine({
+  rows,
+  stopCode,
+  arrivals: { status, isLoading },
+  children,
+}: ChipLineProps): ReactElement {
+  const { isTight, isStacked } = useRowLayout('card');
+  // With large text the chips wrap anyway, so each has room for its "min".
+  const isSqueezed = isTight && !isStacked;
+  return (
+    <Row wrap gap={isSqueezed ? 4 : 6}>
+      {rows.map((row, place) => (
+        <ServiceChip
+          key={row.key}
+          row={row}
+          stopCode={stopCode}
+          isTight={isSqueezed}
+          keepsUnit={place === rows.length - 1}
+          isStale={status !== 'live'}
+          isLoading={isLoading}
+        />
+      ))}
+      {children}
+    </Row>
+  );
+}

@@ -1,0 +1,137 @@
+import {
+  useDeferredValue,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  RefreshControl,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { openBusRoute } from '@/core/links';
+import { strings } from '@/core/strings';
+import { space } from '@/core/theme/theme';
+import { Message } from '@/core/ui/message';
+import { Row } from '@/core/ui/row';
+import { pageStyles, ScrollPage } from '@/core/ui/scroll-page';
+import { Shimmer } from '@/core/ui/shimmer';
+import type { PullToRefresh } from '@/core/ui/use-pull-to-refresh';
+import { destinationCodeOf, type ServiceRow } from '../../domain/service-rows';
+import { LtaCredit } from '../lta-credit';
+import { ROW_HEIGHT, useRowLayout } from '../service-row/row-layout';
+import { ServiceLine } from '../service-row/service-line';
+import type { StopRows } from '../use-service-rows';
+import { FilterField } from './filter-field';
+import { FilterNote } from './filter-note';
+import { SideLine } from './side-line';
+import { useBoardFilter, type FindStops } from './use-board-filter';
+
+/** The height of all that is above and below the rows, the banner aside. */
+const CHROME_HEIGHT = 200;
+
+/**
+ * What is first in view stays put when a service above it comes or goes. At the
+ * top that is the heading, so a new first service is shown. Browsers do the same.
+ */
+const HOLD_STILL = { minIndexForVisible: 0 };
+
+interface BoardListProps {
+  code: string;
+  arrivals: StopRows;
+  pull: PullToRefresh;
+  myBuses: ReactNode;
+  findStops: FindStops;
+}
+
+/**
+ * The board's scrolling part. A stop has at most about 50 light rows, so all
+ * are drawn: opening then measures nothing, and scrolling draws nothing.
+ */
+export function BoardList({
+  code,
+  arrivals,
+  pull,
+  myBuses,
+  findStops,
+}: BoardListProps): ReactElement {
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  const filtered = useBoardFilter(code, arrivals.rows, query, findStops);
+  const layout = useRowLayout('page');
+
+  // The rows in view are drawn at once, and the rest without blocking a frame.
+  const { height } = useWindowDimensions();
+  const screenful = Math.ceil((height - CHROME_HEIGHT) / ROW_HEIGHT);
+  const isLong = filtered.rows.length > screenful;
+  const hasAllRows = useDeferredValue(isLong, false) || !isLong;
+  const rows = hasAllRows ? filtered.rows : filtered.rows.slice(0, screenful);
+
+  const openRoute = (row: ServiceRow): void =>
+    openBusRoute(
+      row.serviceNo,
+      code,
+      (row.hasTwin && destinationCodeOf(row)) || undefined,
+    );
+
+  return (
+    <ScrollPage
+      testID="service-list"
+      refreshControl={<RefreshControl {...pull} />}
+      maintainVisibleContentPosition={HOLD_STILL}
+      keyboardDismissMode="on-drag"
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    >
+      <View style={styles.heading}>
+        <SideLine code={code} />
+        <Row wrap gap={6}>
+          <FilterField
+            value={typed}
+            isNarrow={layout.isTight}
+            onChange={setTyped}
+          />
+          {myBuses}
+        </Row>
+        {arrivals.isOutOfService && (
+          <View style={styles.message}>
+            <Message title={strings.bus.noService} />
+          </View>
+        )}
+      </View>
+      {rows.map(({ row, ride }) => (
+        <ServiceLine
+          key={row.key}
+          row={row}
+          stopCode={code}
+          layout={layout}
+          isStale={arrivals.status !== 'live'}
+          isLoading={arrivals.isLoading}
+          ride={
+            ride && strings.routes.ride(ride.to.description, ride.stopCount)
+          }
+          onPress={openRoute}
+        />
+      ))}
+      {hasAllRows && (
+        <View style={pageStyles.footer}>
+          {arrivals.isLoading ? (
+            <Shimmer label={strings.bus.loadingTimes} />
+          ) : (
+            query !== '' && <FilterNote query={query} filtered={filtered} />
+          )}
+          <LtaCredit />
+        </View>
+      )}
+    </ScrollPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The side line's touch target takes up the title slab's margin.
+  list: { marginTop: -6 },
+  content: { paddingHorizontal: space.side },
+  heading: { paddingBottom: space.s },
+  message: { paddingTop: space.s },
+});
