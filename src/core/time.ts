@@ -18,6 +18,16 @@ export function ageOf(then: number, now: number): number {
   return then > now + 2 * SECOND ? Infinity : now - then;
 }
 
+export const sleep = (ms: number): Promise<void> =>
+  new Promise((resolve) => setTimeout(resolve, ms));
+
+/** The wait after so many tries in a row: `first`, doubling up to `longest`. */
+export const backOff = (
+  tries: number,
+  first: number,
+  longest: number,
+): number => Math.min(first * 2 ** (tries - 1), longest);
+
 /** Singapore's wall clock as `YYYY-MM-DDTHH:mm:ss`, in any device time zone. */
 const singaporeStamp = (time: number): string =>
   new Date(time + SINGAPORE_OFFSET).toISOString().slice(0, 19);

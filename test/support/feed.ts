@@ -13,6 +13,12 @@ beforeEach(() => {
     if (feed.delayMs) await new Promise((go) => setTimeout(go, feed.delayMs));
     if (typeof answer === 'string') return new Promise(() => {});
     const [status, body] = answer;
-    return { status, ok: status === 200, json: async () => JSON.parse(body) };
+    const headers = feed.headers();
+    return {
+      status,
+      ok: status === 200,
+      headers: { get: (name) => headers[name] ?? null },
+      text: async () => body,
+    };
   };
 });

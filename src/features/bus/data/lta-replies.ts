@@ -11,7 +11,10 @@ import {
   type NextBus,
 } from '../domain/bus-arrival';
 import type { StopsPage } from '../domain/bus-data-source';
-import { STOP_CODE } from '../domain/bus-stop';
+import { parseStopCode, STOP_CODE } from '../domain/bus-stop';
+
+/** Ten times the busiest stop's. Checking and sorting more would stall the screen. */
+const MAX_SERVICES = 500;
 
 const stopCode = z.string().check(z.regex(STOP_CODE));
 const text = orNull(z.string());
@@ -27,7 +30,7 @@ const stopRow = z.object({
 });
 
 const arrivalsReply = z.object({
-  BusStopCode: text,
+  BusStopCode: z.nullish(z.union([z.string(), z.number()])),
   Services: z.array(z.unknown()),
 });
 
@@ -69,11 +72,7 @@ export function parseStopsPage(body: unknown): Result<StopsPage> {
     lat: rounded(row.Latitude),
     lng: rounded(row.Longitude),
   }));
-  const rowCount = reply.data.value.length;
-  // A page with no good row among many is a changed format, not a bad row.
-  return rowCount > 1 && stops.length === 0
-    ? failure('unreadable')
-    : success({ stops, rowCount });
+  return success({ stops, rowCount: reply.data.value.length });
 }
 
 function toNextBus(bus: z.infer<typeof busField>): NextBus[] {
@@ -105,15 +104,17 @@ function soonestFirst(buses: NextBus[]): NextBus[] {
   );
 }
 
-/** Fails with `unreadable`, also for a reply about another stop. */
+/** Fails with `too-large`, or `unreadable`, also for a reply about another stop. */
 export function parseArrivals(
   body: unknown,
   askedCode: string,
 ): Result<BusArrival[]> {
   const reply = arrivalsReply.safeParse(body);
-  if (!reply.success || (reply.data.BusStopCode || askedCode) !== askedCode) {
-    return failure('unreadable');
-  }
+  if (!reply.success) return failure('unreadable');
+  const code = parseStopCode(String(reply.data.BusStopCode || askedCode));
+  if (code !== askedCode) return failure('unreadable');
+  if (reply.data.Services.length > MAX_SERVICES) return failure('too-large');
+
   const services = validRows(serviceRow, reply.data.Services).map((row) => ({
     serviceNo: row.ServiceNo,
     operator: row.Operator ?? '',

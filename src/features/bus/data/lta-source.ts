@@ -1,17 +1,12 @@
-import { getJson } from '@/core/http';
 import type { BusDataSource } from '../domain/bus-data-source';
+import type { LtaClient } from './lta-client';
 import { parseArrivals, parseStopsPage } from './lta-replies';
 
-export interface FeedSettings {
-  baseUrl: string;
-  /** Missing in a browser, where the local proxy adds it. */
-  key?: string;
-}
+export type { FeedSettings } from './lta-client';
 
 /** The real source: LTA DataMall. */
-export function createLtaSource({ baseUrl, key }: FeedSettings): BusDataSource {
-  const get = (path: string) =>
-    getJson(baseUrl + path, key ? { AccountKey: key } : {});
+export function createLtaSource(get: LtaClient): BusDataSource {
+  let dryRun: ReturnType<typeof setTimeout> | undefined;
 
   return {
     async getStops({ skip }) {
@@ -19,6 +14,8 @@ export function createLtaSource({ baseUrl, key }: FeedSettings): BusDataSource {
       return body.ok ? parseStopsPage(body.value) : body;
     },
     async getArrivals(stopCode) {
+      // Modules load on first use, so this loads zod while the feed is answering.
+      dryRun ??= setTimeout(() => parseArrivals(null, stopCode));
       const body = await get(
         `/v3/BusArrival?BusStopCode=${encodeURIComponent(stopCode)}`,
       );

@@ -1,6 +1,6 @@
 import { FEED_TIMEOUT_MS } from '@/core/http';
 import { failure, success, type Result } from '@/core/result';
-import { MINUTE, SECOND } from '@/core/time';
+import { MINUTE, SECOND, sleep } from '@/core/time';
 import {
   BUS_TYPES,
   LOADS,
@@ -70,7 +70,7 @@ export function createSampleBusSource(fault: () => SampleFault): BusDataSource {
       case 'rejected-key':
         return failure('rejected');
       case 'timeout':
-        await new Promise((resolve) => setTimeout(resolve, FEED_TIMEOUT_MS));
+        await sleep(FEED_TIMEOUT_MS);
         return failure('timeout');
     }
   }

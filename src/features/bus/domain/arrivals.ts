@@ -1,150 +1,172 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Clock } from '@/core/clock';
 import {
   mayRequest,
   onResume,
   type DeviceStatusStore,
 } from '@/core/device-status';
-import type { Result } from '@/core/result';
-import { ageOf } from '@/core/time';
-import type { BusArrival } from './bus-arrival';
+import type { Pacer } from '@/core/pacer';
 import type { BusDataSource } from './bus-data-source';
-import { LIVE_MS, REPLY_LIFETIME_MS, type StopArrivals } from './freshness';
 import {
-  canReuse,
+  dueAfter,
+  isForgettable,
+  isRecent,
   isWatched,
   MAX_CARD_REQUESTS,
+  needsRequest,
   newPoll,
   waitFor,
   type Poll,
   type Watcher,
 } from './polling';
+import {
+  afterAnswer,
+  liveServices,
+  type Answer,
+  type StopArrivals,
+} from './stop-arrivals';
 
 /** The one in-memory store of arrivals, shared by every screen. */
 export interface Arrivals {
   store: StoreApi<ReadonlyMap<string, StopArrivals>>;
   /** Keeps these stops fresh until the returned function is called. */
   watch(codes: readonly string[], watcher: Watcher): () => void;
-  /** Asks again for every watched stop; settles when the replies are in. */
+  /** Asks once. The board or card that opens next joins or reuses the request. */
+  prefetch(codes: readonly string[]): void;
+  /** Asks for every watched stop, or joins its request; settles when they end. */
   refresh(): Promise<void>;
+}
+
+interface ArrivalsTools {
+  clock: Clock;
+  device: DeviceStatusStore;
+  pacer: Pacer;
+  signal: AbortSignal;
 }
 
 export function createArrivals(
   source: BusDataSource,
-  device: DeviceStatusStore,
-  signal: AbortSignal,
+  { clock, device, pacer, signal }: ArrivalsTools,
 ): Arrivals {
   const store = createStore<ReadonlyMap<string, StopArrivals>>(() => new Map());
   const polls = new Map<string, Poll>();
-  let requestsInFlight = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function publish(code: string, arrivals: StopArrivals): void {
+  const watchedPolls = (): Poll[] => [...polls.values()].filter(isWatched);
+  const requestsOut = (): Promise<void>[] =>
+    [...polls.values()].flatMap(({ request }) =>
+      request.status === 'out' ? request.settled : [],
+    );
+
+  function pollOf(code: string): Poll {
+    const poll = polls.get(code) ?? newPoll();
+    polls.set(code, poll);
+    return poll;
+  }
+
+  function want(poll: Poll): void {
+    if (poll.request.status !== 'out') poll.request = { status: 'queued' };
+  }
+
+  function settle(code: string, poll: Poll, id: number, answer: Answer): void {
+    const isAwaited = id === poll.lastAsked && poll.request.status === 'out';
+    // A request that was given up on still counts if it brings newer times.
+    const isNews = id > poll.lastAnswered && liveServices(answer) !== null;
+    if (!isAwaited && !isNews) return;
+
+    const arrivals = afterAnswer(store.getState().get(code), answer);
+    if (isNews) poll.lastAnswered = id;
+    if (isAwaited) {
+      const dueAt = dueAfter(arrivals.outcome, answer);
+      poll.request = { status: 'resting', dueAt };
+    }
     // Stops that were forgotten go too, so memory stays flat.
     const kept = [...store.getState()].filter(([known]) => polls.has(known));
     store.setState(new Map(kept).set(code, arrivals), true);
   }
 
-  function accept(
-    code: string,
-    poll: Poll,
-    result: Result<BusArrival[]>,
-  ): void {
-    const now = Date.now();
-    const reply = store.getState().get(code)?.reply ?? null;
-    const wasDoubted = poll.doubtedAt !== null;
-    poll.doubtedAt = null;
-
-    // A reply that waited out a suspended app is older than it looks.
-    if (!result.ok || now - poll.askedAt > LIVE_MS) {
-      poll.failures += 1;
-      return publish(code, { reply, hasFailed: true });
-    }
-    // The feed answers again, so no stop needs to hold back.
-    for (const other of polls.values()) other.failures = 0;
-
-    // LTA sometimes sends a busy stop as empty: believe only a second one.
-    const wasEmpty = reply?.services.length === 0;
-    if (result.value.length === 0 && !wasEmpty && !wasDoubted) {
-      poll.doubtedAt = now;
-      return;
-    }
-    publish(code, {
-      reply: { services: result.value, fetchedAt: now },
-      hasFailed: false,
-    });
-  }
-
   function ask(code: string, poll: Poll): void {
-    poll.askedAt = Date.now();
-    poll.isWantedNow = false;
-    requestsInFlight += 1;
-    const request = source.getArrivals(code).then((result) => {
-      requestsInFlight -= 1;
-      if (poll.pending === request) {
-        poll.pending = null;
-        accept(code, poll, result);
-      }
-      askWhatIsDue();
-    });
-    poll.pending = request;
+    const id = ++poll.lastAsked;
+    const askedAt = clock.steady();
+    const settled = pacer
+      .first(() => source.getArrivals(code))
+      .then((result) => {
+        const times = { askedAt, receivedAt: clock.steady(), now: clock.now() };
+        settle(code, poll, id, { result, ...times });
+        askWhatIsDue();
+      });
+    poll.askedAt = askedAt;
+    poll.request = { status: 'out', settled };
   }
 
   function askWhatIsDue(): void {
     clearTimeout(timer);
     if (signal.aborted || !mayRequest(device.getState())) return;
-    const now = Date.now();
+    const now = clock.steady();
     let nextWait = Infinity;
 
     const boardFirst = [...polls].sort(
-      ([, a], [, b]) => b.watchers.board - a.watchers.board,
+      ([, a], [, b]) => b.wantedBy.board - a.wantedBy.board,
     );
+    let room = MAX_CARD_REQUESTS - requestsOut().length;
     for (const [code, poll] of boardFirst) {
-      if (!isWatched(poll)) {
-        if (ageOf(poll.askedAt, now) > REPLY_LIFETIME_MS) polls.delete(code);
-        continue;
-      }
       const wait = waitFor(poll, now);
-      if (wait > 0) nextWait = Math.min(nextWait, wait);
-      else if (poll.watchers.board || requestsInFlight < MAX_CARD_REQUESTS) {
-        ask(code, poll);
-      }
+      if (isForgettable(poll, now)) polls.delete(code);
+      else if (wait > 0) nextWait = Math.min(nextWait, wait);
+      else if (room-- > 0 || poll.wantedBy.board > 0) ask(code, poll);
     }
     if (nextWait < Infinity) timer = setTimeout(askWhatIsDue, nextWait);
   }
 
   async function refresh(): Promise<void> {
-    const watched = [...polls.values()].filter(isWatched);
-    for (const poll of watched) poll.isWantedNow = true;
+    let waiting = watchedPolls();
+    waiting.forEach(want);
     askWhatIsDue();
-    // Each reply lets a queued stop go, so wait until none is left.
-    for (;;) {
-      const pending = watched.flatMap((poll) => poll.pending ?? []);
-      if (pending.length === 0) return;
-      await Promise.all(pending);
+    // Each reply lets a queued stop go, so wait until every stop had its turn.
+    while (waiting.length > 0 && requestsOut().length > 0) {
+      await Promise.race(requestsOut());
+      waiting = waiting.filter(
+        (poll) => isWatched(poll) && poll.request.status !== 'resting',
+      );
     }
   }
 
-  onResume(device, () => void refresh());
+  // A request from before an outage or a sleep may never end, so none is joined.
+  function askAfresh(): void {
+    for (const poll of polls.values()) {
+      const isOut = poll.request.status === 'out';
+      if (isOut || isWatched(poll)) poll.request = { status: 'queued' };
+    }
+    askWhatIsDue();
+  }
+
+  onResume(device, askAfresh);
+  clock.subscribe(({ leaptAt }, previous) => {
+    if (leaptAt !== previous.leaptAt) askAfresh();
+  });
   signal.addEventListener('abort', () => clearTimeout(timer));
 
   return {
     store,
     refresh,
+    prefetch(codes) {
+      for (const poll of codes.map(pollOf)) {
+        if (isRecent(poll, clock.steady())) continue;
+        poll.wantedBy.prefetch = 1;
+        want(poll);
+      }
+      askWhatIsDue();
+    },
     watch(codes, watcher) {
-      const watched = codes.map((code) => {
-        const poll = polls.get(code) ?? newPoll();
-        polls.set(code, poll);
-        const isKeptFresh = poll.watchers[watcher] > 0;
-        if (!isKeptFresh && !canReuse(poll, watcher, Date.now())) {
-          poll.isWantedNow = true;
-          poll.doubtedAt = null;
-        }
-        poll.watchers[watcher] += 1;
-        return poll;
-      });
+      const watched = codes.map(pollOf);
+      for (const poll of watched) {
+        if (needsRequest(poll, watcher, clock.steady())) want(poll);
+        poll.wantedBy.prefetch = 0;
+        poll.wantedBy[watcher] += 1;
+      }
       askWhatIsDue();
       return () => {
-        for (const poll of watched) poll.watchers[watcher] -= 1;
+        for (const poll of watched) poll.wantedBy[watcher] -= 1;
       };
     },
   };

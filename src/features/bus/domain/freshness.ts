@@ -1,27 +1,15 @@
-import { ageOf, MINUTE, SECOND } from '@/core/time';
-import type { BusArrival } from './bus-arrival';
-
-/** Rows go at this age. */
-export const REPLY_LIFETIME_MS = 5 * MINUTE;
+import type { ClockReading } from '@/core/clock';
+import { SECOND } from '@/core/time';
+import { REPLY_LIFETIME_MS, type StopArrivals } from './stop-arrivals';
 
 /** A refresh and its time limit fit in this, so an older reply missed one. */
-export const LIVE_MS = 45 * SECOND;
-
-export interface Reply {
-  services: BusArrival[];
-  fetchedAt: number;
-}
-
-/** What is known of one stop: its last good reply, and how the last try went. */
-export interface StopArrivals {
-  reply: Reply | null;
-  hasFailed: boolean;
-}
+const LIVE_MS = 45 * SECOND;
 
 export interface Freshness {
   /**
-   * `waiting` is for a first reply, or for one to replace what grew old while
-   * nobody looked. Rows are greyed unless `live`.
+   * `waiting` is for a first reply, for one to replace what grew old while
+   * nobody looked, or for empty replies to be confirmed. Rows are greyed unless
+   * `live`.
    */
   status: 'live' | 'waiting' | 'unavailable';
   /** Whether the reply is young enough to show at all. */
@@ -32,12 +20,16 @@ export interface Freshness {
 export function freshnessOf(
   arrivals: StopArrivals | undefined,
   isOnline: boolean,
-  now: number,
+  { steady, leaptAt }: ClockReading,
 ): Freshness {
-  const age = arrivals?.reply ? ageOf(arrivals.reply.fetchedAt, now) : Infinity;
+  const receivedAt = arrivals?.reply?.receivedAt ?? -Infinity;
+  const age = steady - receivedAt;
   const isUsable = age < REPLY_LIFETIME_MS;
-  if (!isOnline || arrivals?.hasFailed) {
+  const outcome = arrivals?.outcome.status;
+  if (!isOnline || outcome === 'failed') {
     return { status: 'unavailable', isUsable };
   }
-  return { status: age < LIVE_MS ? 'live' : 'waiting', isUsable };
+  const isLive =
+    outcome === 'answered' && age < LIVE_MS && receivedAt >= leaptAt;
+  return { status: isLive ? 'live' : 'waiting', isUsable };
 }

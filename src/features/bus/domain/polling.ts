@@ -1,60 +1,104 @@
-import { ageOf, MINUTE, SECOND } from '@/core/time';
+// When a stop is asked for. Every time here is steady time.
+import { backOff, SECOND } from '@/core/time';
+import {
+  FEED_UPDATE_MS,
+  REPLY_LIFETIME_MS,
+  type Answer,
+  type Outcome,
+} from './stop-arrivals';
 
 export const MAX_CARD_REQUESTS = 4;
 
 const REFRESH_MS = 30 * SECOND;
-const SLOWEST_REFRESH_MS = 2 * MINUTE;
-const EMPTY_RECHECK_MS = SECOND;
+const FIRST_RETRY_MS = 2 * SECOND;
+const FIRST_RECHECK_MS = SECOND;
+
+/** With a slow reply on top, times are still back within 30 s of the feed. */
+const SLOWEST_RETRY_MS = 25 * SECOND;
 
 export type Watcher = 'board' | 'card';
 
-/**
- * How young a request must be to serve a new watcher. LTA updates every 20 s,
- * but a board always asks, unless a request has only just left.
- */
-const REUSE_MS: Record<Watcher, number> = {
-  card: 20 * SECOND,
-  board: 3 * SECOND,
-};
+/** Where a stop's request stands. */
+export type Request =
+  /** It leaves as soon as the app may ask and there is room. */
+  | { status: 'queued' }
+  /** Whoever else wants this stop joins it. */
+  | { status: 'out'; settled: Promise<void> }
+  /** The last one has ended, and the next is due later if anyone watches. */
+  | { status: 'resting'; dueAt: number };
 
 /** The asking that is going on for one stop. */
 export interface Poll {
-  watchers: Record<Watcher, number>;
-  /** When the last request started. */
+  request: Request;
+  /** When the last request left. */
   askedAt: number;
-  /** The request whose reply is awaited. Any earlier one is ignored. */
-  pending: Promise<void> | null;
-  isWantedNow: boolean;
-  failures: number;
-  /** When an empty reply came that a second one has yet to confirm. */
-  doubtedAt: number | null;
+  /** A prefetch counts until the first screen takes its request over. */
+  wantedBy: Record<Watcher | 'prefetch', number>;
+  /** Requests are numbered, so that a late reply never replaces a newer one. */
+  lastAsked: number;
+  lastAnswered: number;
 }
 
 export const newPoll = (): Poll => ({
-  watchers: { board: 0, card: 0 },
+  request: { status: 'queued' },
   askedAt: -Infinity,
-  pending: null,
-  isWantedNow: false,
-  failures: 0,
-  doubtedAt: null,
+  wantedBy: { board: 0, card: 0, prefetch: 0 },
+  lastAsked: 0,
+  lastAnswered: 0,
 });
 
-export const isWatched = ({ watchers }: Poll): boolean =>
-  watchers.board + watchers.card > 0;
+export const isWatched = ({ wantedBy }: Poll): boolean =>
+  wantedBy.board + wantedBy.card > 0;
 
-/** Whether a new watcher can make do with the last request. */
-export const canReuse = (poll: Poll, watcher: Watcher, now: number): boolean =>
-  ageOf(poll.askedAt, now) < REUSE_MS[watcher] &&
-  (watcher === 'card' || poll.pending !== null);
+/** Whether the last request is too young for LTA to have anything newer. */
+export const isRecent = ({ askedAt }: Poll, now: number): boolean =>
+  now - askedAt < FEED_UPDATE_MS;
+
+/** Whether nobody wants the stop, and its reply is too old to show. */
+export const isForgettable = (poll: Poll, now: number): boolean =>
+  !isWatched(poll) &&
+  waitFor(poll, now) > 0 &&
+  now - poll.askedAt > REPLY_LIFETIME_MS;
+
+/** Whether a new watcher needs a new request. A board reuses only a prefetch. */
+export function needsRequest(
+  poll: Poll,
+  watcher: Watcher,
+  now: number,
+): boolean {
+  if (poll.wantedBy[watcher] > 0) return false;
+  const mayReuse = watcher === 'card' || poll.wantedBy.prefetch > 0;
+  return !(mayReuse && isRecent(poll, now));
+}
 
 /** How long until the stop's next request is due; 0 or less is now. */
 export function waitFor(poll: Poll, now: number): number {
-  if (poll.isWantedNow) return 0;
-  if (poll.pending) return Infinity;
-  if (poll.doubtedAt !== null) {
-    return EMPTY_RECHECK_MS - ageOf(poll.doubtedAt, now);
+  const { request, wantedBy } = poll;
+  if (request.status === 'queued') {
+    return isWatched(poll) || wantedBy.prefetch > 0 ? 0 : Infinity;
   }
-  const backOff = poll.watchers.board > 0 ? 1 : 2 ** poll.failures;
-  const interval = Math.min(REFRESH_MS * backOff, SLOWEST_REFRESH_MS);
-  return interval - ageOf(poll.askedAt, now);
+  return request.status === 'resting' && isWatched(poll)
+    ? request.dueAt - now
+    : Infinity;
+}
+
+/** When the next request is due, after one that ended this way. */
+export function dueAfter(
+  outcome: Outcome,
+  { askedAt, receivedAt }: Answer,
+): number {
+  switch (outcome.status) {
+    case 'answered':
+      return askedAt + REFRESH_MS;
+    case 'failed':
+      return Math.min(
+        receivedAt + backOff(outcome.tries, FIRST_RETRY_MS, Infinity),
+        askedAt + SLOWEST_RETRY_MS,
+      );
+    case 'doubted':
+      return Math.min(
+        receivedAt + backOff(outcome.tries, FIRST_RECHECK_MS, Infinity),
+        outcome.until,
+      );
+  }
 }

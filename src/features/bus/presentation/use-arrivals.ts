@@ -1,6 +1,7 @@
-import { useMemo } from 'react';
+import isEqual from 'fast-deep-equal';
 import { useStore } from 'zustand';
-import { useIsOnline, useNow, useReportFirstTimes } from '@/core/core-context';
+import { useStoreWithEqualityFn } from 'zustand/traditional';
+import { useCore, useIsOnline, useReportFirstTimes } from '@/core/core-context';
 import { formatMoment } from '@/core/time';
 import { freshnessOf, type Freshness } from '../domain/freshness';
 import { serviceRows, type ServiceRow } from '../domain/service-rows';
@@ -10,7 +11,7 @@ export interface ShownArrivals {
   status: Freshness['status'];
   /** Empty when nothing is young enough to show. */
   rows: ServiceRow[];
-  /** The feed says, freshly and twice, that nothing is running. */
+  /** The feed says, freshly and more than once, that nothing is running. */
   isOutOfService: boolean;
   /** When the last good reply came, in Singapore time. */
   updatedAt: string | null;
@@ -24,14 +25,15 @@ export function useArrivals(
   const arrivals = useStore(useBus().arrivals.store, (all) => all.get(code));
   const reply = arrivals?.reply;
   const isOnline = useIsOnline();
-  const { status, isUsable, updatedAt } = useNow((now) => ({
-    ...freshnessOf(arrivals, isOnline, now),
-    updatedAt: reply ? formatMoment(reply.fetchedAt, now) : null,
-  }));
-  const rows = useMemo(
-    () => (reply && isUsable ? serviceRows(reply.services, picked) : []),
-    [reply, isUsable, picked],
+  const { status, isUsable, updatedAt } = useStoreWithEqualityFn(
+    useCore().clock,
+    (time) => ({
+      ...freshnessOf(arrivals, isOnline, time),
+      updatedAt: reply ? formatMoment(reply.fetchedAt, time.now) : null,
+    }),
+    isEqual,
   );
+  const rows = reply && isUsable ? serviceRows(reply.services, picked) : [];
   useReportFirstTimes(status !== 'waiting');
   const isOutOfService = status === 'live' && reply?.services.length === 0;
   return { status, rows, isOutOfService, updatedAt };
