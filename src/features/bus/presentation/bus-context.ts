@@ -43,12 +43,3 @@ export function useStopsByCode(): ReadonlyMap<string, BusStop> | null {
     state.status === 'ready' ? state.byCode : null,
   );
 }
-
-/** What Refresh does: asks for the times in view, and for a missing stop list. */
-export function useRefreshBuses(): () => Promise<void> {
-  const { arrivals, directory } = useBus();
-  return () => {
-    void directory.sync();
-    return arrivals.refresh();
-  };
-}

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useStoreWithEqualityFn } from 'zustand/traditional';
 import { useCore, useIsOnline, useReportFirstTimes } from '@/core/core-context';
 import { formatMoment } from '@/core/time';
+import type { BusArrival } from '../domain/bus-arrival';
 import { freshnessOf, type Freshness } from '../domain/freshness';
 import { serviceRows, type ServiceRow } from '../domain/service-rows';
 import { useBus } from './bus-context';
@@ -10,12 +11,15 @@ import { useBus } from './bus-context';
 export interface ShownArrivals {
   status: Freshness['status'];
   /** Empty when nothing is young enough to show. */
+  services: BusArrival[];
   rows: ServiceRow[];
   /** The feed says, freshly and more than once, that nothing is running. */
   isOutOfService: boolean;
   /** When the last good reply came, in Singapore time. */
   updatedAt: string | null;
 }
+
+const NO_SERVICES: BusArrival[] = [];
 
 /** Reads a stop's arrivals from the shared store. It asks for nothing. */
 export function useArrivals(
@@ -33,8 +37,9 @@ export function useArrivals(
     }),
     isEqual,
   );
-  const rows = reply && isUsable ? serviceRows(reply.services, picked) : [];
+  const services = reply && isUsable ? reply.services : NO_SERVICES;
+  const rows = serviceRows(services, picked);
   useReportFirstTimes(status !== 'waiting');
   const isOutOfService = status === 'live' && reply?.services.length === 0;
-  return { status, rows, isOutOfService, updatedAt };
+  return { status, services, rows, isOutOfService, updatedAt };
 }

@@ -20,12 +20,7 @@ export function useServiceRows(
   code: string,
   picked?: readonly string[],
 ): StopRows {
-  const {
-    rows: services,
-    status,
-    isOutOfService,
-    updatedAt,
-  } = useArrivals(code);
+  const { services, status, isOutOfService, updatedAt } = useArrivals(code);
   const guide = useRouteGuide();
   const isLoading = status === 'waiting' && services.length === 0;
   const timetabled = isLoading ? undefined : guide?.servicesAt(code);
