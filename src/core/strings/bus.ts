@@ -31,6 +31,8 @@ export const bus = {
   onRoad: (place: string, road: string): string => `${place}, ${road}`,
   picked: (serviceNo: string): string => `★ ${serviceNo}`,
   more: (count: number): string => `+${count}`,
+  serviceCount: (count: number): string =>
+    count === 0 ? '' : plural(count, 'service'),
   namesMissing: (reason: string): string => `No stop names yet. ${reason}`,
   filter: {
     label: 'Filter by bus number, or where to',

@@ -109,5 +109,5 @@ export function BusColumns({
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', flexWrap: 'wrap' },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 3 },
 });

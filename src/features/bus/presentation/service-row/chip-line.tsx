@@ -21,8 +21,8 @@ export function ChipLine({
   children,
 }: ChipLineProps): ReactElement {
   const { isTight, isStacked } = useRowLayout('card');
-  // With large text the chips wrap anyway, so each has room for its "min".
-  const isSqueezed = isTight && !isStacked;
+  // Three fit a narrow card only when squeezed. With large text they wrap anyway.
+  const isSqueezed = isTight && !isStacked && rows.length > 2;
   return (
     <Row wrap gap={isSqueezed ? 4 : 6}>
       {rows.map((row, place) => (

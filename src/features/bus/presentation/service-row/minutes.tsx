@@ -22,7 +22,6 @@ export function Minutes({
   return (
     <Text
       {...text}
-      tabular
       color={isStale || minutes === null ? 'secondary' : liveColor}
     >
       {formatMinutes(coming)}

@@ -5,26 +5,38 @@ import { themedStyles } from '@/core/theme/theme';
 import { Text } from '@/core/ui/text';
 import type { ServiceRow } from '../../domain/service-rows';
 
+const INKS = {
+  row: 'text',
+  chip: 'onAccent',
+  picked: 'onAccent',
+  quiet: 'text',
+} as const;
+
 interface NumberPlateProps {
   row: ServiceRow;
+  /** A row's plate is only tinted, so that the minutes beside it lead. */
+  place: 'row' | 'chip';
   /** No live bus is coming. */
   isQuiet: boolean;
   style: TextStyle;
 }
 
-/** A service's number on a solid plate, so that it never looks like a time. */
+/** A service's number on a plate, so that it never looks like a time. */
 export function NumberPlate({
   row: { serviceNo, isPicked },
+  place,
   isQuiet,
   style,
 }: NumberPlateProps): ReactElement {
   const styles = useStyles();
-  const fill = isPicked ? styles.picked : styles.usual;
+  const liveLook = isPicked ? 'picked' : place;
+  const look = isQuiet ? 'quiet' : liveLook;
   return (
     <Text
       bold
-      color={isQuiet ? 'text' : 'onAccent'}
-      style={[styles.plate, isQuiet ? styles.quiet : fill, style]}
+      size={place === 'row' ? 'headline' : 'body'}
+      color={INKS[look]}
+      style={[styles.plate, styles[look], style]}
     >
       {isPicked ? strings.bus.picked(serviceNo) : serviceNo}
     </Text>
@@ -33,7 +45,8 @@ export function NumberPlate({
 
 const useStyles = themedStyles((colors) => ({
   plate: { flexShrink: 0, textAlign: 'center', overflow: 'hidden' },
-  usual: { backgroundColor: colors.text },
+  row: { backgroundColor: colors.greenTint },
+  chip: { backgroundColor: colors.text },
   picked: { backgroundColor: colors.amber },
   quiet: { backgroundColor: colors.tint },
 }));

@@ -5,7 +5,7 @@ export const ROW_HEIGHT = 54;
 
 /** The three buses' widths at normal text size, and the name's beside them. */
 const ROOMY = { columns: [74, 74, 68], name: 112 };
-const TIGHT = { columns: [72, 54, 50], name: 84 };
+const TIGHT = { columns: [70, 58, 48], name: 84 };
 
 /** How rows fit a width and a text size. Every row of a list shares one. */
 export interface RowLayout {

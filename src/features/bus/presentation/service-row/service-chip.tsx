@@ -62,6 +62,7 @@ export function ServiceChip({
     >
       <NumberPlate
         row={row}
+        place="chip"
         isQuiet={isStale || !next}
         style={isTight ? styles.tightPlate : styles.plate}
       />

@@ -89,6 +89,7 @@ export function ServiceLine({
         <NumberPlate
           row={row}
           isQuiet={isStale || !buses.some(hasTime)}
+          place="row"
           style={styles.plate}
         />
         {!isBrief && (
@@ -150,7 +151,8 @@ const useStyles = themedStyles((colors, textScale) => ({
   },
   beside: { flex: 1, paddingRight: 6 },
   plate: {
-    minWidth: 40 * textScale,
+    minWidth: 44 * textScale,
+    lineHeight: fontSize(20, MAX_TEXT_SCALE),
     paddingHorizontal: 6,
     borderRadius: 6,
     marginBottom: 1,

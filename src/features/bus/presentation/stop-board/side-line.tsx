@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
-import { useIsOnline } from '@/core/core-context';
 import { openStop } from '@/core/links';
 import { strings } from '@/core/strings';
 import { spoken } from '@/core/strings/format';
@@ -9,21 +7,12 @@ import { TOUCH_TARGET, themedStyles } from '@/core/theme/theme';
 import { Row } from '@/core/ui/row';
 import { Text } from '@/core/ui/text';
 import { Touchable } from '@/core/ui/touchable';
-import { useBus } from '../bus-context';
+import { useStopListAbsence } from '../directory-status';
 import { useRouteGuide } from '../routes-context';
+import { useRoutesAbsence } from '../use-routes-absence';
 
 /** Larger text would need a third line, and push the rows down when it came. */
 const MAX_SCALE = 1.3;
-
-/** Why the stop and its destinations have no names, if they have none. */
-function useMissingNames(): string | null {
-  const status = useStore(useBus().directory.store, (state) => state.status);
-  const isOnline = useIsOnline();
-  if (status === 'ready' || status === 'opening') return null;
-  const { offline, failed, loading } = strings.stopList;
-  if (!isOnline) return offline;
-  return status === 'failed' ? failed : loading;
-}
 
 /**
  * Which side of the road this is, and a link to the other. It is as tall empty
@@ -31,8 +20,14 @@ function useMissingNames(): string | null {
  */
 export function SideLine({ code }: { code: string }): ReactElement {
   const guide = useRouteGuide();
-  const missingNames = useMissingNames();
+  const missingRoutes = useRoutesAbsence();
+  const missingNames = useStopListAbsence()?.title;
   const towards = guide?.towards(code);
+  const side =
+    missingRoutes ??
+    (towards
+      ? strings.routes.towardsTitle(towards)
+      : strings.bus.serviceCount(guide?.servicesAt(code).length ?? 0));
   const across = guide?.acrossTheRoad(code);
 
   return (
@@ -43,9 +38,7 @@ export function SideLine({ code }: { code: string }): ReactElement {
         maxFontSizeMultiplier={MAX_SCALE}
         style={styles.text}
       >
-        {missingNames
-          ? strings.bus.namesMissing(missingNames)
-          : towards && strings.routes.towardsTitle(towards)}
+        {missingNames ? strings.bus.namesMissing(missingNames) : side}
       </Text>
       {across && (
         <Touchable

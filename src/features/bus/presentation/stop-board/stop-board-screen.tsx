@@ -10,7 +10,7 @@ import { Screen } from '@/core/ui/screen';
 import { ScrollPage } from '@/core/ui/scroll-page';
 import { TitleSlab } from '@/core/ui/title-slab';
 import { usePullToRefresh } from '@/core/ui/use-pull-to-refresh';
-import { useBus, useStopsByCode } from '../bus-context';
+import { useBus, useOpenStopList, useStopsByCode } from '../bus-context';
 import { useRoutes } from '../routes-context';
 import { useServiceRows } from '../use-service-rows';
 import { useWatchBoard } from '../use-watch';
@@ -43,8 +43,9 @@ export function StopBoardScreen({
   const stop = stops?.get(code);
   const arrivals = useServiceRows(code, saved?.services);
   useWatchBoard(code);
+  useOpenStopList();
   const pull = usePullToRefresh(() => {
-    if (!stops) void bus.directory.sync();
+    void bus.directory.sync();
     if (routes.store.getState().status === 'failed') routes.retry();
     return bus.arrivals.refresh();
   });

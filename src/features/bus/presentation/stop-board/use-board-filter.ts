@@ -1,4 +1,3 @@
-import { useIsOnline } from '@/core/core-context';
 import { strings } from '@/core/strings';
 import {
   rowsByNumber,
@@ -9,7 +8,8 @@ import type { BusStop } from '../../domain/bus-stop';
 import type { ServiceRow } from '../../domain/service-rows';
 import { useStopsByCode } from '../bus-context';
 import { destinationOf } from '../destination';
-import { useRoutesState } from '../routes-context';
+import { useRouteGuide } from '../routes-context';
+import { useRoutesAbsence } from '../use-routes-absence';
 
 /** Search's matching. It gives `null` until the stops can be searched. */
 export type FindStops = (
@@ -32,24 +32,21 @@ export function useBoardFilter(
   findStops: FindStops,
 ): FilteredRows {
   const stops = useStopsByCode();
-  const routes = useRoutesState();
-  const isOnline = useIsOnline();
+  const guide = useRouteGuide();
+  const missingRoutes = useRoutesAbsence();
   const numbered = rowsByNumber(allRows, query);
   if (!query || numbered.length > 0) return { rows: numbered };
 
   const nameOf = (row: ServiceRow): string | undefined =>
     destinationOf(row, code, stops)?.name;
   const named = rowsByPlace(allRows, query, [], nameOf);
-  const found = routes.status === 'ready' ? findStops(query) : null;
-  if (routes.status !== 'ready' || !found) {
-    const { loading, failed, offline } = strings.routes;
-    const whileOnline = routes.status === 'failed' ? failed : loading;
-    return { rows: named, obstacle: isOnline ? whileOnline : offline };
+  const found = guide && findStops(query);
+  if (!guide || !found) {
+    return { rows: named, obstacle: missingRoutes ?? strings.routes.loading };
   }
   // A guess at a typo must not crowd what matches as typed.
   if (found.isGuess && named.length > 0) return { rows: named };
 
-  const { guide } = routes;
   const rides = guide.rides(code, found.stops);
   const rows = rowsByPlace(allRows, query, rides, nameOf);
   const across = rows.length === 0 ? guide.acrossTheRoad(code) : null;
