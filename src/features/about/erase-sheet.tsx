@@ -7,18 +7,20 @@ import { Text } from '@/core/ui/text';
 
 interface EraseSheetProps {
   control: SheetControl;
+  hasOnlineMap: boolean;
   onErase(): void;
 }
 
 /** Asks before erasing everything. */
 export function EraseSheet({
   control,
+  hasOnlineMap,
   onErase,
 }: EraseSheetProps): ReactElement {
   const text = strings.about;
   return (
     <Sheet control={control} title={text.eraseQuestion}>
-      <Text>{text.eraseDetail}</Text>
+      <Text>{text.eraseDetail(hasOnlineMap)}</Text>
       <Button
         kind="danger"
         label={text.eraseConfirm}

@@ -16,9 +16,9 @@ const WHITE_THUMB = Platform.select({
   web: { activeThumbColor: 'white' } as object,
 });
 
-/** Turns tile requests on or off. A build with no online map has no switch. */
-export function OnlineMapSwitch(): ReactElement | null {
-  const { onlineMap, mapTilesUrl } = useNearby();
+/** Turns tile requests on or off. */
+export function OnlineMapSwitch(): ReactElement {
+  const { onlineMap } = useNearby();
   const { notices } = useCore();
   const isOn = useStore(onlineMap.store, ({ value }) => value ?? false);
   const colors = usePalette();
@@ -30,7 +30,6 @@ export function OnlineMapSwitch(): ReactElement | null {
       notices.show({ topic: 'map', text: text.onlineMapNotStored });
   }
 
-  if (!mapTilesUrl) return null;
   return (
     <Card>
       <Row>

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { goBack } from '@/core/links';
+import type { ReactElement, ReactNode } from 'react';
+import { goBack, openTransfer } from '@/core/links';
 import { strings } from '@/core/strings';
 import { Button } from '@/core/ui/button';
 import { Card } from '@/core/ui/card';
@@ -9,34 +9,65 @@ import { ScrollPage } from '@/core/ui/scroll-page';
 import { useSheetControl } from '@/core/ui/sheet/control';
 import { Text } from '@/core/ui/text';
 import { TitleSlab } from '@/core/ui/title-slab';
+import { useNearby } from '@/features/nearby/presentation/nearby-context';
 import { Credits } from './credits';
 import { EraseSheet } from './erase-sheet';
 import { OnlineMapSwitch } from './online-map-switch';
 
-/** The promise in plain words, the user's two controls, and the credits. */
+/** The promise in plain words, the user's controls, and the credits. */
 export function PrivacyScreen({ onErase }: { onErase(): void }): ReactElement {
   const eraseSheet = useSheetControl();
+  const hasOnlineMap = Boolean(useNearby().mapTilesUrl);
   const text = strings.about;
   return (
     <Screen>
       <TitleSlab title={text.title} onBack={goBack} />
       <ScrollPage>
         <Message title={text.promise} detail={text.promiseDetail} />
-        {[text.kept, text.sent].map(({ title, points }) => (
-          <Card key={title}>
-            <Text role="heading" size="headline" bold>
-              {title}
-            </Text>
-            {points.map((point) => (
-              <Text key={point}>{point}</Text>
-            ))}
-          </Card>
-        ))}
-        <OnlineMapSwitch />
+        <Topic
+          title={text.kept.title}
+          points={text.kept.points(hasOnlineMap)}
+        />
+        <Topic
+          title={text.sent.title}
+          points={text.sent.points(hasOnlineMap)}
+        />
+        <Topic {...text.newPhone}>
+          <Button
+            kind="secondary"
+            label={strings.transfer.title}
+            onPress={openTransfer}
+          />
+        </Topic>
+        {hasOnlineMap && <OnlineMapSwitch />}
         <Button kind="danger" label={text.erase} onPress={eraseSheet.open} />
         <Credits />
       </ScrollPage>
-      <EraseSheet control={eraseSheet} onErase={onErase} />
+      <EraseSheet
+        control={eraseSheet}
+        hasOnlineMap={hasOnlineMap}
+        onErase={onErase}
+      />
     </Screen>
+  );
+}
+
+interface TopicProps {
+  title: string;
+  points: string[];
+  children?: ReactNode;
+}
+
+function Topic({ title, points, children }: TopicProps): ReactElement {
+  return (
+    <Card>
+      <Text role="heading" size="headline" bold>
+        {title}
+      </Text>
+      {points.map((point) => (
+        <Text key={point}>{point}</Text>
+      ))}
+      {children}
+    </Card>
   );
 }

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { goBack } from '@/core/links';
+import { strings } from '@/core/strings';
+import { Screen } from '@/core/ui/screen';
+import { ScrollPage } from '@/core/ui/scroll-page';
+import { TitleSlab } from '@/core/ui/title-slab';
+import { ExportCard } from './export-card';
+import { ImportCard } from './import-card';
+
+/** There is no account and no server, so the user carries the list as text. */
+export function TransferScreen(): ReactElement {
+  return (
+    <Screen hasField>
+      <TitleSlab title={strings.transfer.title} onBack={goBack} />
+      <ScrollPage>
+        <ExportCard />
+        <ImportCard />
+      </ScrollPage>
+    </Screen>
+  );
+}
