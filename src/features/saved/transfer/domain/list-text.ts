@@ -31,9 +31,9 @@ export type ListReading = { places: CarriedPlace[] } | TextProblem;
 // line, because its commas are escaped.
 const FIRST_LINE = /SGCommutelist,version(\d+):/i;
 const LAST_LINE = /Endoflist,(\d+)place/i;
-const ANY_PART = /SGCommutelist|Endoflist,|stop\w{5}[:[;]|station\w{3}[[;]/i;
+const ANY_PART = /SGCommutelist|Endoflist,|stop\w\d{4}[:[;]|station\w{3}[[;]/i;
 const PLACE = new RegExp(
-  `^(?:stop([0-9A-Z]\\d{4})(?::([^[]+))?|station([0-9A-Z]{1,12}))(?:\\[(${ESCAPED})?])?$`,
+  `^(?:stop([0-9A-Z]\\d{4})(?::([^[]+))?|station([0-9A-Z]{2,5}))(?:\\[(${ESCAPED})?])?$`,
   'i',
 );
 const SERVICE = new RegExp(`^${ESCAPED}$`);
