@@ -1,25 +1,38 @@
 import { plural } from './format';
 
+const filters = {
+  all: 'All',
+  stop: 'Bus stops',
+  station: 'Stations',
+  line: 'Lines',
+};
+
 export const search = {
-  field: 'Search stops, stations and lines',
-  placeholder: 'Stop, road, station or line',
+  field: 'Search stops, buses, stations and lines',
+  placeholder: 'Stop, road, bus or station',
   clear: 'Clear search',
   filter: 'Show',
-  filters: {
-    all: 'All',
-    stop: 'Bus stops',
-    station: 'Stations',
-    line: 'Lines',
-  },
+  filters,
+  groups: { ...filters, bus: 'Buses' },
+  bus: (serviceNo: string): string => `Bus ${serviceNo}`,
   recent: 'Recent searches',
   clearRecent: 'Clear recent searches',
-  intro: 'Search by name, road or code.',
+  intro: 'Search by name, road, code or bus number.',
   introDetail: 'Try “bedok interchange”, “01012” or “EW24”.',
+  searching: 'Searching…',
+  guess: 'No exact match. Showing close spellings.',
   tooShort: 'Type at least 2 letters to search names.',
   tooLong: (limit: number): string =>
     `A search can have at most ${plural(limit, 'character')}.`,
   noResults: (query: string): string => `No results for “${query}”.`,
-  noResultsDetail: 'Check the spelling, or try fewer words.',
+  checkSpelling: 'Check the spelling, or try fewer words.',
+  checkNumber: 'Check the number, or search by name.',
+  sampleIsSmall: (stopCount: number): string =>
+    `The sample data holds only ${plural(stopCount, 'bus stop')}. The full list needs an LTA account key.`,
+  filteredOut: (query: string, filter: keyof typeof filters): string =>
+    `No results for “${query}” in ${filters[filter]}.`,
+  filteredOutDetail: 'Other filters have matches.',
+  showAll: 'Show all results',
   capped: (limit: number): string =>
     `The first ${limit} results. Add a word to narrow them.`,
 };

@@ -1,13 +1,20 @@
 import { createStore } from 'zustand/vanilla';
-import type { BusServices } from '@/features/bus/presentation/bus-context';
 import { createRecentQueries } from '@/features/search/data/recent-queries-preference';
+import { createBackgroundIndex } from '@/features/search/domain/background-index';
+import { indexRail, indexStops } from '@/features/search/domain/place-matchers';
 import type { SearchServices } from '@/features/search/presentation/search-context';
 import type { Foundation } from './foundation';
 
 export const createSearchServices = (
-  { storage }: Foundation,
-  _bus: BusServices,
+  { storage, firstTimes }: Foundation,
+  _bus?: unknown,
 ): SearchServices => ({
   typed: createStore(() => ''),
   recentQueries: createRecentQueries(storage),
+  // As functions of their own, so that the matching code loads on first use.
+  railIndex: createBackgroundIndex((rail) => indexRail(rail), firstTimes.drawn),
+  stopIndex: createBackgroundIndex(
+    (stops) => indexStops(stops),
+    firstTimes.drawn,
+  ),
 });

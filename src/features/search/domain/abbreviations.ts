@@ -75,7 +75,7 @@ export const SYNONYMS: readonly (readonly string[])[] = [
   ['sq', 'square'],
   ['st', 'street', 'saint'],
   ['sth', 'south'],
-  ['stn', 'station', 'mrt', 'lrt'],
+  ['stn', 'station'],
   ['ter', 'terminal'],
   ['terr', 'terrace'],
   ['tg', 'tanjong', 'tanjung'],
@@ -85,6 +85,11 @@ export const SYNONYMS: readonly (readonly string[])[] = [
   ['wk', 'walk'],
   ['wlands', 'woodlands', 'wdl'],
 ];
+
+/** Words that find a short form, but do not stand for each other. */
+export const ALSO_FOUND_BY: ReadonlyMap<string, readonly string[]> = new Map([
+  ['stn', ['mrt', 'lrt']],
+]);
 
 /** Initials, and the words that they stand for. */
 export const INITIALS: readonly (readonly [string, string])[] = [

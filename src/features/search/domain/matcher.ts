@@ -1,152 +1,100 @@
-import { bestOf } from './best-of';
+import type { Work } from '@/core/slices';
+import { buildPlaceIndex, type Searchable } from './place-index';
+import { isTooShortForNames, type Query } from './query';
 import { readingsOf } from './readings';
-import { createSubstringScan } from './substring-scan';
-import { createWordIndex, type WordMatches } from './word-index';
-import { toWords } from './words';
-
-export const MIN_NAME_QUERY_LENGTH = 2;
-
-/** A whole word in a name scores about 100; see `word-index.ts`. */
-const SCORES = {
-  exactCode: 1000,
-  codeWithoutZero: 900,
-  codePrefix: 80,
-  insideCode: 10,
-  insideName: 20,
-  optionalWord: 2,
-  /** Taken off for each word of a name, so that the closest name wins. */
-  nameWord: 1,
-};
-
-export interface Searchable {
-  codes: string[];
-  name: string;
-  /** Words that also find it, but count for less, such as its road. */
-  context: string;
-}
+import { scoreCode, scoreWholeNames, scoreWords, type Reading } from './rules';
+import { createScoreboard, type Scoreboard } from './scoreboard';
+import { SCORES } from './scores';
+import { mendingsOf } from './typos';
 
 export interface Match<T> {
   item: T;
   score: number;
 }
 
-/** Gives up to `limit` matches for a query with its spaces tidied, best first. */
-export type Matcher<T> = (query: string, limit: number) => Match<T>[];
-
-/** `optionalWords` are ones that people add and names leave out, such as "bus". */
-export function createMatcher<T>(
-  items: readonly T[],
-  describe: (item: T) => Searchable,
-  optionalWords: readonly string[],
-): Matcher<T> {
-  const described = items.map(describe);
-  const contextWords = new Map<string, string[]>();
-  const places = described.map(({ name, context }) => {
-    const words = contextWords.get(context) ?? toWords(context);
-    contextWords.set(context, words);
-    return { name: toWords(name), context: words };
-  });
-  const index = createWordIndex(places);
-  const codes = described.map(({ codes }) =>
-    ` ${codes.join(' ')} `.toLowerCase(),
-  );
-  const scanCodes = createSubstringScan(codes);
-  const scanNames = createSubstringScan(
-    places.map(({ name }) => name.join(' ')),
-  );
-  const scanAsWritten = createSubstringScan(described.map(({ name }) => name));
-  const namePenalties = places.map(
-    ({ name }) => Math.min(name.length, 9) * SCORES.nameWord,
-  );
-
-  function requiredOf(words: string[]): string[] {
-    const required = words.filter((word) => !optionalWords.includes(word));
-    return required.length > 0 ? required : words;
-  }
-
-  function scoreCode(entry: number, code: string): number {
-    const own = codes[entry] ?? '';
-    if (own.includes(` ${code} `)) return SCORES.exactCode;
-    if (own.includes(` 0${code} `)) return SCORES.codeWithoutZero;
-    return own.includes(` ${code}`) ? SCORES.codePrefix : SCORES.insideCode;
-  }
-
-  return (query, limit) => {
-    const words = toWords(query);
-    const scores = new Float32Array(items.length);
-    const found: number[] = [];
-    function offer(entry: number, score: number): void {
-      const best = scores[entry] ?? 0;
-      if (best === 0) found.push(entry);
-      if (score > best) scores[entry] = score;
-    }
-    const offerName = (entry: number, score: number): void =>
-      offer(entry, score - (namePenalties[entry] ?? 0));
-
-    // The plain rule: the query is part of a code or of a name.
-    const wholeCodes = words.filter((word) => /^\d{5}$/.test(word));
-    for (const code of new Set([requiredOf(words).join(''), ...wholeCodes])) {
-      for (const entry of scanCodes(code)) offer(entry, scoreCode(entry, code));
-    }
-    const searchesNames = query.length >= MIN_NAME_QUERY_LENGTH;
-    if (searchesNames) {
-      const inside = words.length
-        ? scanNames(words.join(' '))
-        : scanAsWritten(query);
-      for (const entry of inside) offerName(entry, SCORES.insideName);
-    }
-    const plainCount = found.length;
-
-    // The kinder rule: each word starts a word of the name or its context.
-    const matchesByWord = new Map<string, WordMatches>();
-    const matchesOf = (word: string): WordMatches => {
-      const matches = matchesByWord.get(word) ?? index.match(word);
-      matchesByWord.set(word, matches);
-      return matches;
-    };
-    for (const reading of searchesNames ? readingsOf(words, index) : []) {
-      const required = [...new Set(requiredOf(reading))]
-        .map(matchesOf)
-        .sort((a, b) => a.entries.length - b.entries.length);
-      const optional = reading
-        .filter((word) => optionalWords.includes(word))
-        .map(matchesOf);
-      for (const entry of required[0]?.entries ?? []) {
-        const score = scoreWords(entry, required, optional);
-        if (score > 0) offerName(entry, score);
-      }
-    }
-
-    // The plain rule's matches are never displaced while they all fit.
-    const kept =
-      plainCount > limit
-        ? found
-        : found
-            .slice(0, plainCount)
-            .concat(
-              bestOf(found.slice(plainCount), scores, limit - plainCount),
-            );
-    return bestOf(kept, scores, limit).map((entry) => ({
-      item: items[entry] as T,
-      score: scores[entry] ?? 0,
-    }));
-  };
+/** Both methods give up to `limit` matches, best first. */
+export interface Matcher<T> {
+  find(query: Query, limit: number): Match<T>[];
+  /** The matches for the query with a typo mended. */
+  guess(query: Query, limit: number): Match<T>[];
 }
 
-/** The mean weight of the required words, or 0 if one of them is missing. */
-function scoreWords(
-  entry: number,
-  required: WordMatches[],
-  optional: WordMatches[],
-): number {
-  let total = 0;
-  for (const { weights } of required) {
-    if (!weights[entry]) return 0;
-    total += weights[entry];
+export interface MatcherOptions<T> {
+  describe(item: T): Searchable;
+  /** Words that people add and names leave out, such as "bus". */
+  optionalWords: readonly string[];
+  /** The code that some text spells, if it has the shape of a whole one. */
+  readCode?(text: string): string | null;
+}
+
+/** Indexes a list, so that it can be searched. */
+export function* buildMatcher<T>(
+  items: readonly T[],
+  { describe, optionalWords, readCode }: MatcherOptions<T>,
+): Work<Matcher<T>> {
+  const index = yield* buildPlaceIndex(items, describe, optionalWords);
+  const withCode = (code: string, limit: number): number[] =>
+    index.scanCodes(` ${code.toLowerCase()} `, limit);
+
+  function toReading(words: string[]): Reading {
+    const required = words.filter((word) => !optionalWords.includes(word));
+    const optional = words.filter((word) => optionalWords.includes(word));
+    return required.length > 0
+      ? { required, optional }
+      : { required: optional, optional: [] };
   }
-  let score = total / required.length;
-  for (const { weights } of optional) {
-    if (weights[entry]) score += SCORES.optionalWord;
+
+  function scoreReadings(board: Scoreboard, wordLists: string[][]): void {
+    const readings = wordLists.map(toReading);
+    for (const words of [...wordLists, ...readings.map((r) => r.required)]) {
+      scoreWholeNames(board, index, words);
+    }
+    scoreWords(board, index, readings);
   }
-  return score;
+
+  /** Text with no letters or digits, such as "/" or Chinese, is not indexed. */
+  function containing(text: string): number[] {
+    const needle = text.toLowerCase();
+    return items.flatMap((item, entry) =>
+      describe(item).name.toLowerCase().includes(needle) ? [entry] : [],
+    );
+  }
+
+  const matchesOn = (board: Scoreboard, limit: number): Match<T>[] =>
+    board.best(limit).map((entry) => ({
+      item: items[entry] as T,
+      score: board.scoreOf(entry),
+    }));
+
+  return {
+    find({ text, words }, limit) {
+      const board = createScoreboard(items.length);
+      // One more than the limit is enough to know that they do not all fit.
+      const most = limit + 1;
+      const joined = toReading(words).required.join('');
+      for (const part of [joined, ...text.split(' ')]) {
+        const code = readCode?.(part);
+        if (code) board.reserve(withCode(code, most), SCORES.exactCode);
+      }
+      scoreCode(board, index, joined, most);
+      if (isTooShortForNames(text)) return matchesOn(board, limit);
+
+      if (words.length === 0) {
+        board.reserve(containing(text), SCORES.insideName);
+      } else {
+        scoreReadings(board, readingsOf(words, index.vocabulary));
+        const inside = index.scanNames(words.join(' '), most);
+        board.reserve(inside, SCORES.insideName);
+      }
+      return matchesOn(board, limit);
+    },
+    guess({ words }, limit) {
+      const board = createScoreboard(items.length);
+      const isCode = (word: string): boolean => withCode(word, 1).length > 0;
+      if (words.length > 0) {
+        scoreReadings(board, mendingsOf(words, index.vocabulary, isCode));
+      }
+      return matchesOn(board, limit);
+    },
+  };
 }

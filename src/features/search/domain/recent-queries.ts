@@ -1,5 +1,5 @@
 import { collapseSpaces } from '@/core/text';
-import { isQueryTooLong } from './search';
+import { isQueryTooLong } from './query';
 
 const MAX_RECENT = 10;
 

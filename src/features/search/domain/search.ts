@@ -1,145 +1,128 @@
-import { collapseSpaces } from '@/core/text';
 import type { BusStop } from '@/features/bus/domain/bus-stop';
-import type { RailLine, RailStation } from '@/features/rail/domain/network';
-import { createMatcher, type Match, type Matcher } from './matcher';
+import type { Route } from '@/features/bus/domain/route-guide';
+import { findBuses } from './bus-numbers';
+import type { Match, Matcher } from './matcher';
+import type { Labelled, RailMatchers } from './place-matchers';
+import { readQuery, type Query } from './query';
+import {
+  busResult,
+  lineResult,
+  stationResult,
+  stopResult,
+  type ResultKind,
+  type SearchResult,
+} from './results';
+import { LABEL_BONUS, strengthOf } from './scores';
 
 export const MAX_RESULTS = 50;
-export const MAX_QUERY_LENGTH = 100;
 
-export type SearchResult =
-  | { kind: 'line'; line: RailLine }
-  | { kind: 'station'; station: RailStation }
-  | { kind: 'stop'; stop: BusStop };
+/** The rarer kinds take their places first, and come first among equals. */
+const KINDS: ResultKind[] = ['bus', 'line', 'station', 'stop'];
 
-export type SearchFilter = 'all' | SearchResult['kind'];
+/** Buses have no filter of their own, and are found under All. */
+export type SearchFilter = 'all' | Exclude<ResultKind, 'bus'>;
+
+export const includesStops = (filter: SearchFilter): boolean =>
+  filter === 'all' || filter === 'stop';
+
+/** What there is to search. A source is left out until it has loaded. */
+export interface Sources {
+  rail?: RailMatchers;
+  stops?: Matcher<BusStop>;
+  buses?: readonly Route[];
+  labels?: Matcher<Labelled>;
+}
 
 export interface ResultGroup {
-  kind: SearchResult['kind'];
+  kind: ResultKind;
   results: SearchResult[];
 }
 
-export interface SearchData {
-  lines: readonly RailLine[];
-  stations: readonly RailStation[];
-  /** `null` until the stop list has loaded. */
-  stops: readonly BusStop[] | null;
+export interface Findings {
+  groups: ResultGroup[];
+  /**
+   * `sure` results match as typed, and a `guess` matches with a typo mended.
+   * `filtered-out` has no groups, though another filter would have some.
+   */
+  outcome: 'sure' | 'guess' | 'filtered-out' | 'none';
 }
 
-/** Indexes a list the first time that it is searched, and only once. */
-function indexedOnce<T>(
-  build: (items: readonly T[]) => Matcher<T>,
-): (items: readonly T[]) => Matcher<T> {
-  const matchers = new WeakMap<readonly T[], Matcher<T>>();
-  return (items) => {
-    const matcher = matchers.get(items) ?? build(items);
-    matchers.set(items, matcher);
-    return matcher;
-  };
+type Method = keyof Matcher<unknown>;
+
+function matchesOfKind(
+  kind: ResultKind,
+  query: Query,
+  method: Method,
+  limit: number,
+  { rail, stops, buses = [] }: Sources,
+): Match<SearchResult>[] {
+  const asResults = <T>(
+    matches: Match<T>[] | undefined,
+    toResult: (item: T) => SearchResult,
+  ) =>
+    matches?.map(({ item, score }) => ({ item: toResult(item), score })) ?? [];
+  // Bare digits mean a stop, block or bus, yet half the stations' codes have them.
+  const trains = /^[\d ]+$/.test(query.text) ? undefined : rail;
+
+  switch (kind) {
+    case 'bus':
+      return method === 'find'
+        ? asResults(findBuses(query, buses), busResult)
+        : [];
+    case 'line':
+      return asResults(trains?.lines[method](query, limit), lineResult);
+    case 'station':
+      return asResults(trains?.stations[method](query, limit), stationResult);
+    case 'stop':
+      return asResults(stops?.[method](query, limit), stopResult);
+  }
 }
 
-const lineMatcher = indexedOnce<RailLine>((lines) =>
-  createMatcher(
-    lines,
-    ({ code, name }) => ({ codes: [code], name, context: code }),
-    ['the', 'mrt', 'line'],
-  ),
-);
-
-const stationMatcher = indexedOnce<RailStation>((stations) =>
-  createMatcher(
-    stations,
-    ({ codes, name }) => ({ codes, name, context: codes.join(' ') }),
-    ['mrt', 'lrt', 'station', 'stn'],
-  ),
-);
-
-const stopMatcher = indexedOnce<BusStop>((stops) =>
-  createMatcher(
-    stops,
-    ({ code, description, roadName }) => ({
-      codes: [code],
-      name: description,
-      context: roadName,
-    }),
-    ['bus', 'stop', 'busstop', 'the', 'at', 'near', 'of', 'and'],
-  ),
-);
-
-/** Builds the indexes ahead of the first key. */
-export function prepareSearch({ lines, stations, stops }: SearchData): void {
-  lineMatcher(lines);
-  stationMatcher(stations);
-  if (stops) stopMatcher(stops);
+/** Up to 50 results of some kinds, with the strongest match's group first. */
+function groupsOf(
+  kinds: ResultKind[],
+  query: Query,
+  method: Method,
+  sources: Sources,
+): ResultGroup[] {
+  const byLabel = (sources.labels?.[method](query, MAX_RESULTS) ?? []).map(
+    ({ item, score }) => ({ item: item.result, score: score + LABEL_BONUS }),
+  );
+  const groups: (ResultGroup & { strength: number })[] = [];
+  let room = MAX_RESULTS;
+  for (const kind of kinds) {
+    const matches = byLabel
+      .filter(({ item }) => item.kind === kind)
+      .concat(matchesOfKind(kind, query, method, room, sources))
+      .sort((a, b) => b.score - a.score);
+    const byId = new Map(matches.map(({ item }) => [item.id, item]));
+    const results = [...byId.values()].slice(0, room);
+    if (!matches[0] || room === 0) continue;
+    room -= results.length;
+    groups.push({ kind, results, strength: strengthOf(matches[0].score) });
+  }
+  return groups.sort((a, b) => b.strength - a.strength);
 }
 
-export const isQueryTooLong = (query: string): boolean =>
-  query.length > MAX_QUERY_LENGTH;
-
-/**
- * Up to 50 results, grouped by kind, with the best match's group first.
- *
- * Lines and stations take their places first, so stops never crowd them out.
- * A query past the length limit finds nothing.
- */
+/** Searches as typed, and guesses at a typo only if that finds nothing at all. */
 export function search(
   typed: string,
   filter: SearchFilter,
-  { lines, stations, stops }: SearchData,
-): ResultGroup[] {
-  const query = collapseSpaces(typed);
-  if (!query || isQueryTooLong(query)) return [];
+  sources: Sources,
+): Findings {
+  const query = readQuery(typed);
+  const shown = filter === 'all' ? KINDS : [filter];
+  const hidden = KINDS.filter((kind) => !shown.includes(kind));
+  if (!query) return { groups: [], outcome: 'none' };
 
-  const groups: (ResultGroup & { score: number })[] = [];
-  let room = MAX_RESULTS;
-  function add<T>(
-    kind: SearchResult['kind'],
-    find: () => Match<T>[],
-    toResult: (item: T) => SearchResult,
-  ): void {
-    const matches = filter === 'all' || filter === kind ? find() : [];
-    if (!matches[0]) return;
-    room -= matches.length;
-    const results = matches.map(({ item }) => toResult(item));
-    groups.push({ kind, results, score: matches[0].score });
+  for (const method of ['find', 'guess'] as const) {
+    const groups = groupsOf(shown, query, method, sources);
+    if (groups.length > 0) {
+      return { groups, outcome: method === 'find' ? 'sure' : 'guess' };
+    }
+    if (groupsOf(hidden, query, method, sources).length > 0) {
+      return { groups, outcome: 'filtered-out' };
+    }
   }
-
-  // Bare digits are a stop's code or block, and are in half the stations' codes.
-  if (/\D/.test(query.replace(/ /g, ''))) {
-    add(
-      'line',
-      () => lineMatcher(lines)(query, room),
-      (line) => ({ kind: 'line', line }),
-    );
-    add(
-      'station',
-      () => stationMatcher(stations)(query, room),
-      (station) => ({ kind: 'station', station }),
-    );
-  }
-  if (stops) {
-    add(
-      'stop',
-      () => stopMatcher(stops)(query, room),
-      (stop) => ({ kind: 'stop', stop }),
-    );
-  }
-  // Only the best group moves up, or stops would bury a few stations.
-  const best = [...groups].sort((a, b) => b.score - a.score)[0];
-  return best ? [best, ...groups.filter((group) => group !== best)] : [];
-}
-
-export interface FoundStops {
-  /** The best match comes first. */
-  stops: BusStop[];
-  /** Nothing matches as typed, and these are the stops for a mended typo. */
-  isGuess: boolean;
-}
-
-/** Every stop that matches, with no cap. */
-export function findStops(
-  typed: string,
-  stops: readonly BusStop[],
-): FoundStops {
-  const matches = stopMatcher(stops)(collapseSpaces(typed), stops.length);
-  return { stops: matches.map(({ item }) => item), isGuess: false };
+  return { groups: [], outcome: 'none' };
 }

@@ -1,5 +1,3 @@
-import { INITIALS, SYNONYMS } from './abbreviations';
-
 const APOSTROPHES = /['`´‘’ʼ′＇]/g;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const NOT_ASCII = /[^ -~]/;
@@ -17,35 +15,12 @@ export function toWords(text: string): string[] {
   return plain.toLowerCase().match(/[a-z]+|\d+/g) ?? [];
 }
 
-const synonymsByWord = new Map(
-  SYNONYMS.flatMap((group) => group.map((word) => [word, group] as const)),
-);
+export const isLetters = (word: string): boolean => /^[a-z]+$/.test(word);
 
-const synonymsOf = (word: string): readonly string[] =>
-  synonymsByWord.get(word) ?? [word];
-
-const shortFormOf = (word: string): string => synonymsOf(word)[0] ?? word;
-
-const phrases = INITIALS.map(([initials, phrase]) => ({
-  initials,
-  words: phrase.split(' ').map(shortFormOf),
-}));
-const phraseStarts = new Set(
-  phrases.flatMap(({ initials, words }) => [initials, words[0]]),
-);
-
-/** Every word that should find the word at `index`: "Stn" gives "station" too. */
-export function formsAt(words: string[], index: number): readonly string[] {
-  const word = words[index] ?? '';
-  const forms = synonymsOf(word);
-  if (!phraseStarts.has(forms[0])) return forms;
-
-  const isAhead = (part: string, offset: number): boolean =>
-    part === shortFormOf(words[index + offset] ?? '');
-  return forms.concat(
-    phrases.flatMap((phrase) => {
-      if (phrase.initials === word) return phrase.words.flatMap(synonymsOf);
-      return phrase.words.every(isAhead) ? [phrase.initials] : [];
-    }),
-  );
-}
+/** The words, with `count` of them from `at` on replaced by others. */
+export const replaced = (
+  words: readonly string[],
+  at: number,
+  count: number,
+  others: readonly string[],
+): string[] => [...words.slice(0, at), ...others, ...words.slice(at + count)];

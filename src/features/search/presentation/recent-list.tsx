@@ -1,13 +1,12 @@
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { strings } from '@/core/strings';
 import { Button } from '@/core/ui/button';
-import { ListRow } from '@/core/ui/list-row';
 import { Message } from '@/core/ui/message';
 import { SectionTitle } from '@/core/ui/section-title';
 import { useSearchServices } from './search-context';
+import { SearchRow } from './search-row';
 
 /** What an empty field shows: the last queries, or how to search. */
 export function RecentList(): ReactElement {
@@ -22,11 +21,9 @@ export function RecentList(): ReactElement {
     <View>
       <SectionTitle>{text.recent}</SectionTitle>
       {recent.map((query) => (
-        <ListRow
+        <SearchRow
           key={query.text}
           testID="recent-query"
-          glyph={Clock}
-          iconColor="secondary"
           name={query.text}
           onPress={() => typed.setState(query.text)}
         />

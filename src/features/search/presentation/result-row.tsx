@@ -1,69 +1,62 @@
-import Route from 'lucide-react-native/icons/route';
-import TrainFront from 'lucide-react-native/icons/train-front';
-import { memo } from 'react';
-import { openLine, openStation, openStop } from '@/core/links';
+import type { ReactElement } from 'react';
+import { openBusRoute, openLine, openStation, openStop } from '@/core/links';
+import { strings } from '@/core/strings';
 import { dotted } from '@/core/strings/format';
-import { ListRow } from '@/core/ui/list-row';
-import { Bus } from '@/core/ui/row-glyphs';
-import type { SearchResult } from '../domain/search';
+import type { RouteGuide } from '@/features/bus/domain/route-guide';
+import { useRouteGuide } from '@/features/bus/presentation/routes-context';
+import type { SearchResult } from '../domain/results';
+import { SearchRow } from './search-row';
 
-const KINDS = {
-  stop: { glyph: Bus, iconColor: 'green', open: openStop },
-  station: { glyph: TrainFront, iconColor: 'blue', open: openStation },
-  line: { glyph: Route, iconColor: 'blue', open: openLine },
-} as const;
+const OPEN = {
+  bus: openBusRoute,
+  line: openLine,
+  station: openStation,
+  stop: openStop,
+};
 
-export interface ResultText {
-  kind: SearchResult['kind'];
-  id: string;
-  name: string;
-  detail: string;
-}
-
-/** A result as plain values, so that a row that stays is not drawn again. */
-export function describeResult(result: SearchResult): ResultText {
-  const { kind } = result;
-  switch (kind) {
+function describe(
+  result: SearchResult,
+  guide: RouteGuide | null,
+): [name: string, detail: string] {
+  switch (result.kind) {
+    case 'bus':
+      return [strings.search.bus(result.id), strings.routes.ends(result.route)];
+    case 'line':
+      return [result.line.name, result.line.code];
+    case 'station':
+      return [result.station.name, dotted(...result.station.codes)];
     case 'stop': {
       const { code, description, roadName } = result.stop;
-      return {
-        kind,
-        id: code,
-        name: description,
-        detail: dotted(code, roadName),
-      };
-    }
-    case 'station': {
-      const { id, name, codes } = result.station;
-      return { kind, id, name, detail: codes.join(' ') };
-    }
-    case 'line': {
-      const { code, name } = result.line;
-      return { kind, id: code, name, detail: code };
+      const place = guide?.towards(code);
+      const towards = place && strings.routes.towards(place);
+      return [description, dotted(code, roadName, towards)];
     }
   }
 }
 
-interface ResultRowProps extends ResultText {
+interface ResultRowProps {
+  result: SearchResult;
+  /** What the user calls the place, if it is saved. */
+  label?: string;
   onOpen(): void;
 }
 
-export const ResultRow = memo(function ResultRow({
-  kind,
-  id,
+export function ResultRow({
+  result,
+  label,
   onOpen,
-  ...texts
-}: ResultRowProps) {
-  const { open, ...icon } = KINDS[kind];
+}: ResultRowProps): ReactElement {
+  const { kind, id } = result;
+  const [name, detail] = describe(result, useRouteGuide());
   return (
-    <ListRow
-      testID={`search-result-${id}`}
-      {...icon}
-      {...texts}
+    <SearchRow
+      testID={`search-result-${kind === 'bus' ? `bus-${id}` : id}`}
+      name={dotted(label, name)}
+      detail={detail}
       onPress={() => {
         onOpen();
-        open(id);
+        OPEN[kind](id);
       }}
     />
   );
-});
+}
