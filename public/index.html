@@ -20,6 +20,18 @@
       #root {
         display: flex;
       }
+      /*
+        The router takes a covered screen out of layout, so a list there would
+        measure itself as empty and lose its place. Here a covered screen or
+        tab keeps its layout, as on a phone, and is only not drawn.
+      */
+      [aria-hidden='true']:is(
+        [style*='display: none'],
+        [style*='z-index: -1']
+      ) {
+        display: flex !important;
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>

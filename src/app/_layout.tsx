@@ -1,2 +1,2 @@
-export { AppFrame as default } from '@/shell/app-frame';
+export { RootLayout as default } from '@/shell/root-layout';
 export { CrashScreen as ErrorBoundary } from '@/shell/crash-screen';

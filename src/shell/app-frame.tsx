@@ -8,6 +8,7 @@ import {
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useReportFirstTimes } from '@/core/core-context';
 import {
   COLUMN_WIDTH,
   themedStyles,
@@ -40,6 +41,7 @@ export function AppFrame(): ReactElement {
                 <Stack screenOptions={NO_HEADER} />
                 <NoticeHost isCovered={isCovered} />
                 <ShieldNewScreens />
+                <EndLaunchOnLeaving />
               </>
             )}
           </SheetHost>
@@ -56,6 +58,14 @@ function ShieldNewScreens(): ReactElement | null {
   const [shown, setShown] = useState({ page, changes: 0 });
   if (shown.page !== page) setShown({ page, changes: shown.changes + 1 });
   return shown.changes > 0 ? <TapShield key={shown.changes} /> : null;
+}
+
+/** A user who leaves the first screen is no longer waiting for its times. */
+function EndLaunchOnLeaving(): null {
+  const path = usePathname();
+  const [firstPath] = useState(path);
+  useReportFirstTimes(path !== firstPath);
+  return null;
 }
 
 const useStyles = themedStyles((colors) => ({

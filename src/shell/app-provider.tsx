@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { CoreContext } from '@/core/core-context';
 import { AdsContext } from '@/features/ads/ad-banner';
 import { BusContext } from '@/features/bus/presentation/bus-context';
@@ -8,36 +7,30 @@ import { NearbyContext } from '@/features/nearby/presentation/nearby-context';
 import { RailContext } from '@/features/rail/presentation/rail-context';
 import { SavedContext } from '@/features/saved/presentation/saved-context';
 import { SearchContext } from '@/features/search/presentation/search-context';
-import { RunningAppContext, type RunningApp } from './running-app';
-
-interface AppProviderProps {
-  running: RunningApp;
-  children: ReactNode;
-}
+import { useApp } from './running-app';
 
 /** Hands each feature its services. */
 export function AppProvider({
-  running,
   children,
-}: AppProviderProps): ReactElement {
-  const app = useStore(running.store);
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const app = useApp();
   return (
-    <RunningAppContext value={running}>
-      <CoreContext value={app.core}>
-        <BusContext value={app.bus}>
-          <RoutesContext value={app.routes}>
-            <NearbyContext value={app.nearby}>
-              <RailContext value={app.rail}>
-                <SavedContext value={app.saved}>
-                  <SearchContext value={app.search}>
-                    <AdsContext value={app.ads}>{children}</AdsContext>
-                  </SearchContext>
-                </SavedContext>
-              </RailContext>
-            </NearbyContext>
-          </RoutesContext>
-        </BusContext>
-      </CoreContext>
-    </RunningAppContext>
+    <CoreContext value={app.core}>
+      <BusContext value={app.bus}>
+        <RoutesContext value={app.routes}>
+          <NearbyContext value={app.nearby}>
+            <RailContext value={app.rail}>
+              <SavedContext value={app.saved}>
+                <SearchContext value={app.search}>
+                  <AdsContext value={app.ads}>{children}</AdsContext>
+                </SearchContext>
+              </SavedContext>
+            </RailContext>
+          </NearbyContext>
+        </RoutesContext>
+      </BusContext>
+    </CoreContext>
   );
 }

@@ -1,32 +1,36 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createServiceContext } from '@/core/service-context';
+// The app's services live outside React, which may throw a first render away
+// and would then start them twice.
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 import { strings } from '@/core/strings';
 import { createApp, type App } from './create-app';
 
-/** The app's services, for as long as the process lives. */
-export interface RunningApp {
-  store: StoreApi<App>;
-  /** Erases storage, and starts a new app, which remembers nothing. */
-  eraseAllData(): Promise<void>;
+const running = createStore<App | null>(() => null);
+
+/** Starts a new set of services, in place of any that run. */
+export function startApp(): App {
+  running.getState()?.stop();
+  const app = createApp();
+  running.setState(app, true);
+  return app;
 }
 
-export const [RunningAppContext, useRunningApp] =
-  createServiceContext<RunningApp>('RunningApp');
+/** The services that run now. The first call starts them. */
+export const runningApp = (): App => running.getState() ?? startApp();
 
-export function startApp(): RunningApp {
-  const store = createStore(createApp);
-  return {
-    store,
-    async eraseAllData() {
-      const isErased = await store.getState().erase();
-      store.getState().stop();
-      const next = createApp();
-      next.core.notices.show({
-        topic: 'erase',
-        text: isErased ? strings.about.erased : strings.about.eraseFailed,
-      });
-      next.core.firstTimes.report();
-      store.setState(next, true);
-    },
-  };
+export const useApp = (): App => useStore(running) ?? runningApp();
+
+/** Erases storage, and starts a new app, which remembers nothing. */
+export async function eraseAllData(): Promise<void> {
+  const isErased = await runningApp().erase();
+  const { notices, firstTimes } = startApp().core;
+  firstTimes.report();
+  notices.show({
+    topic: 'erase',
+    text: isErased ? strings.about.erased : strings.about.eraseFailed,
+  });
 }
+
+export const useRunningApp = (): { eraseAllData(): Promise<void> } => ({
+  eraseAllData,
+});

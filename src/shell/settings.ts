@@ -1,4 +1,4 @@
-import type { FeedSettings } from '@/features/bus/data/lta-source';
+import type { FeedSettings } from '@/features/bus/data/lta-client';
 
 /** What the build was told, by way of the app config's `extra`. */
 export interface Settings {

@@ -1,9 +1,8 @@
 import { usePathname } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useEffect, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { asTabPath } from './last-tab';
-import { useRunningApp } from './running-app';
+import { useApp } from './running-app';
 import { TabBar } from './tab-bar';
 
 const NO_HEADER = { headerShown: false };
@@ -26,7 +25,7 @@ export function TabNavigator(): ReactElement {
 
 /** Stores the tab in view, for the next launch to open on. */
 function RememberTab(): null {
-  const { lastTab } = useStore(useRunningApp().store);
+  const { lastTab } = useApp();
   const tab = asTabPath(usePathname());
   useEffect(() => {
     if (tab) void lastTab.update(() => tab);

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { ExpoRoot, router } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
 import {
   act,
@@ -10,8 +10,7 @@ import {
 import { FAKE_KEY } from '../../scripts/fake-feed/fake-feed';
 import { readSettings } from '../../scripts/settings';
 import { SETTLE_MS } from '../../src/core/ui/tap-shield';
-import { Root } from '../../src/shell/root';
-import { startApp } from '../../src/shell/running-app';
+import { runningApp, startApp } from '../../src/shell/running-app';
 import { phone } from './phone';
 import { storedList } from './saved-items';
 
@@ -24,7 +23,8 @@ export const START = Date.parse('2027-01-06T08:00:00+08:00');
 export const LIVE = { LTA_ACCOUNT_KEY: FAKE_KEY };
 export const SAMPLE = {};
 
-let running;
+/** The services of the app that was last launched. */
+export let app;
 
 beforeEach(() => void jest.useFakeTimers({ now: START }));
 
@@ -36,23 +36,25 @@ export async function wait(ms = 300) {
   }
 }
 
+export const startServices = () => (app = startApp());
+
 /** Starts the real app, on its real routes. Storage survives a relaunch. */
 export async function launch(path = '/', { env = LIVE, saved = null } = {}) {
   phone.settings = readSettings(env);
   if (saved) phone.storage.set('saved', storedList(saved));
   phone.link = path === '/' ? null : `sgcommute:/${path}`;
-  running = startApp();
+  startServices();
   await mountScreens();
 }
 
 /** Android does this again, without a restart, when it rebuilds its activity. */
 export async function mountScreens() {
-  render(<Root running={running} routes={getMockContext('./src/app')} />);
+  render(<ExpoRoot context={getMockContext('./src/app')} />);
   await wait(1000);
 }
 
 function kill() {
-  running?.store.getState().stop();
+  if (app) runningApp().stop();
 }
 afterEach(kill);
 
