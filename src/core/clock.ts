@@ -3,7 +3,7 @@ import type { DeviceStatusStore } from './device-status';
 import { SECOND } from './time';
 
 /** A smaller difference from the feed is ignored, so minutes never jitter. */
-const TOLERANCE_MS = 3 * SECOND;
+const TOLERANCE_MS = 5 * SECOND;
 
 /** The phone's two clocks do not drift this far apart between readings. */
 const SMALLEST_JUMP_MS = SECOND;
@@ -12,10 +12,10 @@ export interface ClockReading {
   now: number;
   steady: number;
   /**
-   * When the phone's clock last leapt ahead in view, in steady time. That is
-   * taken for a change of setting, but a laptop's sleep looks the same.
+   * When steady time last had to guess between a sleep and a change of the
+   * phone's clock. Anything from before then may be older than it seems.
    */
-  leaptAt: number;
+  unsureAt: number;
 }
 
 /** The store holds a reading from the last whole second, for drawing. */
@@ -39,26 +39,29 @@ export function createClock(
   let isInView = device.getState().isForeground;
   let gap = Date.now() - performance.now();
   let changedBy = 0;
-  let leaptAt = -Infinity;
+  let unsureAt = -Infinity;
   let feedOffset: number | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  // The monotonic clock exposes a change of the phone's clock, but it stops
-  // while the phone sleeps. So out of view, a jump ahead is time that passed.
+  // The monotonic clock exposes a change of the phone's clock, but it also stops
+  // while the phone sleeps. So out of view, a jump ahead is taken for sleep.
   function steady(): number {
     const phoneTime = Date.now();
     const jump = phoneTime - performance.now() - gap;
     gap += jump;
-    const hasLeapt = isInView && jump > SMALLEST_JUMP_MS;
-    if (hasLeapt || jump < -SMALLEST_JUMP_MS) changedBy += Math.round(jump);
-    if (hasLeapt) leaptAt = phoneTime - changedBy;
+    if (Math.abs(jump) > SMALLEST_JUMP_MS) {
+      const isBack = jump < 0;
+      if (isInView || isBack) changedBy += Math.round(jump);
+      // A laptop can sleep in view, and a jump back can hide a phone's sleep.
+      if (!(isInView && isBack)) unsureAt = phoneTime - changedBy;
+    }
     return phoneTime - changedBy;
   }
 
   const now = (): number =>
     feedOffset === null ? Date.now() : steady() + feedOffset;
 
-  const read = (): ClockReading => ({ now: now(), steady: steady(), leaptAt });
+  const read = (): ClockReading => ({ now: now(), steady: steady(), unsureAt });
   const store = createStore(read);
 
   function tick(): void {

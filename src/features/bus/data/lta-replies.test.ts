@@ -1,5 +1,9 @@
 import * as fc from 'fast-check';
-import { wireBus, wireService } from '../../../../scripts/fake-feed/wire';
+import {
+  numberedServices,
+  wireBus,
+  wireService,
+} from '../../../../scripts/fake-feed/wire';
 import { parseArrivals, parseStopsPage } from './lta-replies';
 
 const DUE = Date.parse('2027-01-06T08:05:00+08:00');
@@ -52,6 +56,26 @@ test('only bad rows, or another stop’s, never pass for "no buses"', () => {
   expect(
     parseArrivals({ BusStopCode: '01013', Services: [] }, '01012'),
   ).toEqual(UNREADABLE);
+});
+
+test.each([
+  [1012, true],
+  ['', true],
+  [null, true],
+  [1013, false],
+  [83139, false],
+  [{}, false],
+])('a reply for the stop %p is for 01012: %p', (BusStopCode, isOurs) => {
+  const reply = { BusStopCode, Services: [] };
+  expect(parseArrivals(reply, '01012').ok).toBe(isOurs);
+});
+
+test('a reply may have 500 services and no more', () => {
+  expect(parse(...numberedServices(500, DUE)).value).toHaveLength(500);
+  expect(parse(...numberedServices(501, DUE))).toEqual({
+    ok: false,
+    cause: 'too-large',
+  });
 });
 
 test('damage to any field never throws or changes a time', () => {

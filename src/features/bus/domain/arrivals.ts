@@ -8,6 +8,7 @@ import {
 import type { Pacer } from '@/core/pacer';
 import type { BusDataSource } from './bus-data-source';
 import {
+  compareTurns,
   dueAfter,
   isForgettable,
   isRecent,
@@ -16,6 +17,7 @@ import {
   needsRequest,
   newPoll,
   waitFor,
+  want,
   type Poll,
   type Watcher,
 } from './polling';
@@ -64,10 +66,6 @@ export function createArrivals(
     return poll;
   }
 
-  function want(poll: Poll): void {
-    if (poll.request.status !== 'out') poll.request = { status: 'queued' };
-  }
-
   function settle(code: string, poll: Poll, id: number, answer: Answer): void {
     const isAwaited = id === poll.lastAsked && poll.request.status === 'out';
     // A request that was given up on still counts if it brings newer times.
@@ -105,11 +103,9 @@ export function createArrivals(
     const now = clock.steady();
     let nextWait = Infinity;
 
-    const boardFirst = [...polls].sort(
-      ([, a], [, b]) => b.wantedBy.board - a.wantedBy.board,
-    );
+    const inOrder = [...polls].sort(([, a], [, b]) => compareTurns(a, b));
     let room = MAX_CARD_REQUESTS - requestsOut().length;
-    for (const [code, poll] of boardFirst) {
+    for (const [code, poll] of inOrder) {
       const wait = waitFor(poll, now);
       if (isForgettable(poll, now)) polls.delete(code);
       else if (wait > 0) nextWait = Math.min(nextWait, wait);
@@ -131,18 +127,16 @@ export function createArrivals(
     }
   }
 
-  // A request from before an outage or a sleep may never end, so none is joined.
-  function askAfresh(): void {
+  device.subscribe((status) => {
+    if (mayRequest(status)) return;
+    // A request may hang through an outage or a sleep, so nobody joins it later.
     for (const poll of polls.values()) {
-      const isOut = poll.request.status === 'out';
-      if (isOut || isWatched(poll)) poll.request = { status: 'queued' };
+      if (poll.request.status === 'out') poll.request = { status: 'queued' };
     }
-    askWhatIsDue();
-  }
-
-  onResume(device, askAfresh);
-  clock.subscribe(({ leaptAt }, previous) => {
-    if (leaptAt !== previous.leaptAt) askAfresh();
+  });
+  onResume(device, () => void refresh());
+  clock.subscribe(({ unsureAt }, previous) => {
+    if (unsureAt !== previous.unsureAt) void refresh();
   });
   signal.addEventListener('abort', () => clearTimeout(timer));
 

@@ -20,7 +20,7 @@ export interface Freshness {
 export function freshnessOf(
   arrivals: StopArrivals | undefined,
   isOnline: boolean,
-  { steady, leaptAt }: ClockReading,
+  { steady, unsureAt }: ClockReading,
 ): Freshness {
   const receivedAt = arrivals?.reply?.receivedAt ?? -Infinity;
   const age = steady - receivedAt;
@@ -30,6 +30,6 @@ export function freshnessOf(
     return { status: 'unavailable', isUsable };
   }
   const isLive =
-    outcome === 'answered' && age < LIVE_MS && receivedAt >= leaptAt;
+    outcome === 'answered' && age < LIVE_MS && receivedAt >= unsureAt;
   return { status: isLive ? 'live' : 'waiting', isUsable };
 }

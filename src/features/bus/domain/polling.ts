@@ -50,6 +50,16 @@ export const newPoll = (): Poll => ({
 export const isWatched = ({ wantedBy }: Poll): boolean =>
   wantedBy.board + wantedBy.card > 0;
 
+/** Queues a request, or joins the one that is out. */
+export function want(poll: Poll): void {
+  if (poll.request.status !== 'out') poll.request = { status: 'queued' };
+}
+
+/** Boards go first, then whichever stop has waited longest, so none starves. */
+export const compareTurns = (a: Poll, b: Poll): number =>
+  b.wantedBy.board - a.wantedBy.board ||
+  Number(a.askedAt > b.askedAt) - Number(a.askedAt < b.askedAt);
+
 /** Whether the last request is too young for LTA to have anything newer. */
 export const isRecent = ({ askedAt }: Poll, now: number): boolean =>
   now - askedAt < FEED_UPDATE_MS;
