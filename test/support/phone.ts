@@ -19,7 +19,9 @@ const newPhone = () => ({
 
   permission: GRANTED,
   permissionAnswer: GRANTED,
+  permissionRequests: 0,
   isLocationOn: true,
+  hasPlayServices: true,
   /** `null` is a fix that never comes. */
   position: BUGIS as typeof BUGIS | null,
   lastKnownPosition: null as typeof BUGIS | null,

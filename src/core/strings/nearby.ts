@@ -1,4 +1,4 @@
-import { grouped } from './format';
+import { grouped, plural } from './format';
 
 const PERMISSION_OFF = 'Location permission is off';
 const WHY_LOCATION = 'Your location sorts the stops. It stays on this phone.';
@@ -7,6 +7,7 @@ export const nearby = {
   noStops: 'No bus stops within 1 km.',
   searchInstead: 'Search instead',
   metres: (metres: number): string => `${grouped(Math.round(metres))} m`,
+  saved: 'Saved',
   permission: {
     unasked: { title: 'See the bus stops near you', detail: WHY_LOCATION },
     refused: { title: PERMISSION_OFF, detail: WHY_LOCATION },
@@ -15,7 +16,8 @@ export const nearby = {
       detail: 'Allow it in Settings to see the stops near you.',
     },
   },
-  allow: 'Allow location',
+  /** Apple forbids "Allow" on a button that leads to its own prompt. */
+  askPermission: 'Continue',
   switchedOff: {
     title: 'Location is switched off',
     detail: 'Turn on this phone’s location service to see the stops near you.',
@@ -24,6 +26,11 @@ export const nearby = {
   noFix: {
     title: 'No location fix yet',
     detail: 'Still trying. It is quicker outdoors or with Wi-Fi on.',
+  },
+  unsupported: {
+    title: 'This phone cannot give its location',
+    detail:
+      'Finding it needs Google Play services. You can still search for a stop.',
   },
   approximate: {
     title: 'Your location is approximate',
@@ -42,8 +49,10 @@ export const nearby = {
   useMine: 'Use my location',
   map: {
     title: 'Map',
-    subtitle: 'Stops within 500 m',
+    subtitle: (count: number): string =>
+      `${count === 0 ? 'No stops' : plural(count, 'stop')} within 500 m`,
     open: 'Open the full map',
+    showAll: 'Show all nearby stops',
     credit: '© OpenStreetMap contributors',
     failed: 'The map is not available.',
   },

@@ -8,8 +8,9 @@ export const createNearbyServices = ({
   settings,
   storage,
   device,
+  clock,
 }: Foundation): NearbyServices => ({
-  locator: createLocator(deviceLocation, device),
+  locator: createLocator(deviceLocation, device, clock),
   onlineMap: createOnlineMapPreference(storage),
   mapTilesUrl: settings.mapTilesUrl,
 });

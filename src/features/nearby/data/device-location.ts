@@ -34,6 +34,11 @@ const toFix = (location: LocationObject | null): Fix | null =>
 
 const nothing = (): null => null;
 
+// Expo on Android asks Google Play services, and gives this code when they
+// refuse or are missing. Its watch reports success even then, and stays silent.
+const whyNoFix = (error: { code?: unknown }): 'unsupported' | null =>
+  error.code === 'ERR_LOCATION_REQUEST_REJECTED' ? 'unsupported' : null;
+
 // Expo on Android takes a dismissed dialog for "never ask again" until the app
 // asks once more, so only the answer to a request of this run is believed.
 let hasAsked = false;
@@ -62,7 +67,7 @@ export const deviceLocation: LocationSource = {
   },
   recentFix: () =>
     getLastKnownPositionAsync({ maxAge: RECENT_FIX_MS }).then(toFix, nothing),
-  newFix: () => getCurrentPositionAsync(options()).then(toFix, nothing),
+  newFix: () => getCurrentPositionAsync(options()).then(toFix, whyNoFix),
   follow(onFix, signal) {
     const onTrouble = (): void => onFix(null);
     watchPositionAsync(

@@ -20,7 +20,8 @@ export interface LocationSource {
   requestPermission(): Promise<void>;
   /** A fix that the phone already has and that is still recent. */
   recentFix(): Promise<Fix | null>;
-  newFix(): Promise<Fix | null>;
+  /** `unsupported` is a phone with no service that could give one. */
+  newFix(): Promise<Fix | 'unsupported' | null>;
   /** Reports moves, and `null` on trouble, until `signal` aborts. */
   follow(onFix: (fix: Fix | null) => void, signal: AbortSignal): void;
   /** Calls back when a setting may have changed with the app still in view. */

@@ -1,22 +1,26 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Clock } from '@/core/clock';
 import type { DeviceStatusStore } from '@/core/device-status';
-import { distanceBetween } from '@/core/geo';
-import { ageOf, SECOND } from '@/core/time';
+import { SECOND } from '@/core/time';
 import {
   RECENT_FIX_MS,
   type Fix,
-  type LocationObstacle,
   type LocationSource,
 } from './location-source';
+import {
+  movedTo,
+  sortedBy,
+  withoutFix,
+  withoutService,
+  type LocationState,
+} from './location-state';
 
-const RESORT_AFTER_M = 100;
-const APPROXIMATE_BEYOND_M = 200;
 const PATIENCE_MS = 10 * SECOND;
 
-export type LocationState =
-  | { status: 'checking' | 'locating' | 'no-fix' | LocationObstacle }
-  /** `isOutdated`: a new fix was wanted and has not come. */
-  | { status: 'located'; fix: Fix; isOutdated: boolean };
+/** A watch is silent when the user stands still, and also when the signal is lost. */
+const CHECK_AFTER_SILENCE_MS = 30 * SECOND;
+
+type Purpose = 'locate' | 'check';
 
 export interface Locator {
   store: StoreApi<LocationState>;
@@ -27,25 +31,22 @@ export interface Locator {
   askPermission(): Promise<void>;
 }
 
-export const isApproximate = (fix: Fix): boolean =>
-  fix.accuracy > APPROXIMATE_BEYOND_M;
-
 /** Holds the position that Nearby sorts by, in memory only. */
 export function createLocator(
   source: LocationSource,
   device: DeviceStatusStore,
+  clock: Clock,
 ): Locator {
   const store = createStore<LocationState>(() => ({ status: 'checking' }));
   let session: AbortController | null = null;
   let followerCount = 0;
   let followedUntil = -Infinity;
 
-  async function locate(signal: AbortSignal): Promise<void> {
-    const set = (state: LocationState): void => {
-      if (!signal.aborted) store.setState(state, true);
+  /** A `check` only confirms the position, and leaves the screen as it is. */
+  async function locate(signal: AbortSignal, purpose: Purpose): Promise<void> {
+    const change = (next: (state: LocationState) => LocationState): void => {
+      if (!signal.aborted) store.setState(next, true);
     };
-    const settle = (fix: Fix): void =>
-      set({ status: 'located', fix, isOutdated: false });
 
     const obstacle = await source.findObstacle();
     if (signal.aborted) return;
@@ -54,50 +55,50 @@ export function createLocator(
       if (hasChanged && !signal.aborted) restart();
     }
     source.onSettingsSeen(restartIfChanged, signal);
-    if (obstacle) return set({ status: obstacle });
-
-    const known = store.getState();
-    if (known.status !== 'located') set({ status: 'locating' });
-    else if (ageOf(followedUntil, Date.now()) > RECENT_FIX_MS) {
-      set({ ...known, isOutdated: true });
-    }
+    if (obstacle) return change(() => ({ status: obstacle }));
 
     let hasNewFix = false;
-    const patience = setTimeout(() => {
-      const state = store.getState();
-      if (state.status === 'located') set({ ...state, isOutdated: true });
-      else if (state.status === 'locating') set({ status: 'no-fix' });
-    }, PATIENCE_MS);
+    const checkLater = () =>
+      setTimeout(() => restart('check'), CHECK_AFTER_SILENCE_MS);
+    let silence = checkLater();
+    const patience = setTimeout(() => change(withoutFix), PATIENCE_MS);
     signal.addEventListener('abort', () => {
+      clearTimeout(silence);
       clearTimeout(patience);
-      if (hasNewFix) followedUntil = Date.now();
+      if (hasNewFix) followedUntil = clock.steady();
     });
 
-    // The first new fix always counts. Later ones re-sort the list only after
-    // a real move, so that cards do not swap places under a thumb.
-    function onFix(fix: Fix | null): void {
-      if (!fix) return void restartIfChanged();
-      const state = store.getState();
-      const isWorthSorting =
-        !hasNewFix ||
-        state.status !== 'located' ||
-        distanceBetween(state.fix, fix) > RESORT_AFTER_M ||
-        (isApproximate(state.fix) && !isApproximate(fix));
+    function onFix(fix: Fix | 'unsupported' | null): void {
+      if (signal.aborted) return;
+      if (fix === 'unsupported') change(withoutService);
+      if (fix === 'unsupported' || !fix) return void restartIfChanged();
+      const mustSort = !hasNewFix && purpose === 'locate';
       hasNewFix = true;
       clearTimeout(patience);
-      if (isWorthSorting) settle(fix);
+      clearTimeout(silence);
+      silence = checkLater();
+      change((state) => (mustSort ? sortedBy(fix) : movedTo(state, fix)));
     }
 
-    void source.recentFix().then((fix) => fix && !hasNewFix && settle(fix));
+    if (purpose === 'locate') {
+      if (store.getState().status !== 'located') {
+        change(() => ({ status: 'locating' }));
+      } else if (clock.steady() - followedUntil > RECENT_FIX_MS) {
+        change(withoutFix);
+      }
+      void source.recentFix().then((fix) => {
+        if (fix && !hasNewFix) change(() => sortedBy(fix));
+      });
+    }
     void source.newFix().then(onFix);
     source.follow(onFix, signal);
   }
 
-  function restart(): void {
+  function restart(purpose: Purpose = 'locate'): void {
     session?.abort();
     if (followerCount === 0 || !device.getState().isForeground) return;
     session = new AbortController();
-    void locate(session.signal);
+    void locate(session.signal, purpose);
   }
 
   device.subscribe((status, previous) => {
@@ -106,13 +107,13 @@ export function createLocator(
 
   return {
     store,
-    refresh: restart,
+    refresh: () => restart(),
     start() {
       if (++followerCount === 1) restart();
       return () => {
         if (--followerCount === 0) restart();
       };
     },
-    askPermission: () => source.requestPermission().then(restart),
+    askPermission: () => source.requestPermission().then(() => restart()),
   };
 }

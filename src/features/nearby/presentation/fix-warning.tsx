@@ -3,7 +3,7 @@ import { strings } from '@/core/strings';
 import { Button } from '@/core/ui/button';
 import { Callout } from '@/core/ui/callout';
 import type { Fix } from '../domain/location-source';
-import { isApproximate } from '../domain/locator';
+import { isApproximate } from '../domain/location-state';
 import { useOpenSettings } from './use-open-settings';
 
 interface FixWarningProps {

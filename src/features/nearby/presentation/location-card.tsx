@@ -3,7 +3,7 @@ import { strings } from '@/core/strings';
 import { Button } from '@/core/ui/button';
 import { Message } from '@/core/ui/message';
 import { Shimmer } from '@/core/ui/shimmer';
-import type { LocationState } from '../domain/locator';
+import type { LocationState } from '../domain/location-state';
 import { useNearby } from './nearby-context';
 import { useOpenSettings } from './use-open-settings';
 
@@ -35,6 +35,8 @@ export function LocationCard({
           {children}
         </Message>
       );
+    case 'unsupported':
+      return <Message {...text.unsupported}>{children}</Message>;
     case 'switched-off':
       return (
         <Message {...text.switchedOff}>
@@ -52,7 +54,7 @@ export function LocationCard({
         <Message testID="permission-card" {...text.permission[status]}>
           {status !== 'denied' && (
             <Button
-              label={text.allow}
+              label={text.askPermission}
               onPress={() => void locator.askPermission()}
             />
           )}

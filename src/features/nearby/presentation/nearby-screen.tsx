@@ -1,17 +1,10 @@
 import { useFocusEffect } from 'expo-router';
-import {
-  useCallback,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import type { Coordinates } from '@/core/geo';
+import { useReportFirstTimes } from '@/core/core-context';
 import { openSearch } from '@/core/links';
 import { strings } from '@/core/strings';
-import { space } from '@/core/theme/theme';
 import { Button } from '@/core/ui/button';
 import { Callout } from '@/core/ui/callout';
 import { InfoButton } from '@/core/ui/info-button';
@@ -20,46 +13,69 @@ import { Message } from '@/core/ui/message';
 import { RefreshButton } from '@/core/ui/refresh-button';
 import { SampleTag } from '@/core/ui/sample-tag';
 import { Screen } from '@/core/ui/screen';
+import { useSheetControl } from '@/core/ui/sheet/control';
 import { TitleSlab } from '@/core/ui/title-slab';
 import { usePullToRefresh } from '@/core/ui/use-pull-to-refresh';
 import { useBus, useStops } from '@/features/bus/presentation/bus-context';
 import { DirectoryStatus } from '@/features/bus/presentation/directory-status';
 import { useWatchCards } from '@/features/bus/presentation/use-watch';
+import { isBlocked, sortedBy } from '../domain/location-state';
 import { nearestStops, type NearbyStop } from '../domain/nearest-stops';
 import { FixWarning } from './fix-warning';
 import { LocationCard } from './location-card';
 import { MapPreview } from './map/map-preview';
+import { MapSheet } from './map/map-sheet';
 import { useNearby } from './nearby-context';
-import { StopCard } from './stop-card';
+import type { SavedStops } from './saved-stop';
+import { CARD_GAP, StopCard } from './stop-card';
 
 /** Bugis, where the sample's stops are. */
-const SAMPLE_LOCATION: Coordinates = { lat: 1.29821, lng: 103.85549 };
+const AT_SAMPLE = sortedBy({ lat: 1.29821, lng: 103.85549, accuracy: 0 });
 
 const keyOf = ({ stop }: NearbyStop): string => stop.code;
-const renderCard = ({ item }: { item: NearbyStop }) => <StopCard {...item} />;
+
+interface NearbyScreenProps {
+  saved: SavedStops;
+  banner: ReactNode;
+}
 
 /** The nearest stops and their next buses, under a small map. */
-export function NearbyScreen({ banner }: { banner: ReactNode }): ReactElement {
+export function NearbyScreen({
+  saved,
+  banner,
+}: NearbyScreenProps): ReactElement {
   const { locator } = useNearby();
   const { arrivals, directory, isSample } = useBus();
-  const location = useStore(locator.store);
+  const ownLocation = useStore(locator.store);
   const stops = useStops();
+  const mapSheet = useSheetControl();
   const [isAtSample, setAtSample] = useState(false);
-  useFocusEffect(useCallback(() => locator.start(), [locator]));
+  useFocusEffect(locator.start);
 
-  const fix = location.status === 'located' ? location.fix : null;
-  const position = isAtSample ? SAMPLE_LOCATION : fix;
-  const nearest = useMemo(
-    () => stops && position && nearestStops(stops, position),
-    [stops, position],
-  );
+  const location = isAtSample ? AT_SAMPLE : ownLocation;
+  const located = location.status === 'located' ? location : null;
+  const origin = located?.fix;
+  const nearest = stops && origin && nearestStops(stops, origin);
   const list = nearest?.list ?? [];
+  const isEmpty = nearest?.list.length === 0;
   const viewability = useWatchCards(list.map(keyOf));
+  useReportFirstTimes(isEmpty || isBlocked(location));
+
   const pull = usePullToRefresh(() => {
     locator.refresh();
     void directory.sync();
     return arrivals.refresh();
   });
+
+  const around =
+    located && nearest
+      ? {
+          origin: located.fix,
+          user: located.latestFix,
+          stops: nearest.pins,
+          saved,
+        }
+      : null;
 
   const text = strings.nearby;
   const otherWays = (
@@ -78,7 +94,7 @@ export function NearbyScreen({ banner }: { banner: ReactNode }): ReactElement {
   const header = (
     <View style={styles.header}>
       <DirectoryStatus />
-      {isAtSample ? (
+      {isAtSample && (
         <Callout title={text.atSample}>
           <Button
             kind="link"
@@ -86,17 +102,14 @@ export function NearbyScreen({ banner }: { banner: ReactNode }): ReactElement {
             onPress={() => setAtSample(false)}
           />
         </Callout>
-      ) : location.status === 'located' ? (
+      )}
+      {location.status === 'located' ? (
         <FixWarning fix={location.fix} isOutdated={location.isOutdated} />
       ) : (
         <LocationCard status={location.status}>{otherWays}</LocationCard>
       )}
-      {position && nearest && (
-        <MapPreview position={position} pins={nearest.pins} />
-      )}
-      {nearest?.list.length === 0 && (
-        <Message title={text.noStops}>{otherWays}</Message>
-      )}
+      {around && <MapPreview around={around} onExpand={mapSheet.open} />}
+      {isEmpty && <Message title={text.noStops}>{otherWays}</Message>}
     </View>
   );
 
@@ -111,16 +124,23 @@ export function NearbyScreen({ banner }: { banner: ReactNode }): ReactElement {
         testID="nearby-list"
         data={list}
         keyExtractor={keyOf}
-        renderItem={renderCard}
+        renderItem={({ item }) => (
+          <StopCard nearby={item} saved={saved.get(item.stop.code)} />
+        )}
         ListHeaderComponent={header}
         {...viewability}
         {...pull}
       />
       {banner}
+      <MapSheet
+        control={mapSheet}
+        around={around}
+        isOutdated={located?.isOutdated ?? false}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.s, paddingBottom: space.s },
+  header: { gap: CARD_GAP, paddingBottom: CARD_GAP },
 });

@@ -1,43 +1,77 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { openStop } from '@/core/links';
 import { strings } from '@/core/strings';
 import { dotted } from '@/core/strings/format';
-import { space } from '@/core/theme/theme';
-import { Card } from '@/core/ui/card';
+import { radius, space, themedStyles } from '@/core/theme/theme';
 import { Icon } from '@/core/ui/icon';
-import { PlaceHeading } from '@/core/ui/place-heading';
 import { Row } from '@/core/ui/row';
 import { Text } from '@/core/ui/text';
 import { Touchable } from '@/core/ui/touchable';
 import { ArrivalChips } from '@/features/bus/presentation/arrival-chips';
-import type { NearbyStop } from '../domain/nearest-stops';
+import { hasPin, type NearbyStop } from '../domain/nearest-stops';
+import { NumberBadge } from './number-badge';
+import type { SavedStop } from './saved-stop';
+import { StopDetails } from './stop-details';
+import { useContentWidth } from './use-content-width';
 
-export const StopCard = memo(function StopCard({ stop, metres }: NearbyStop) {
+/** Between the map and the cards, and between cards. */
+export const CARD_GAP = 6;
+
+interface StopCardProps {
+  nearby: NearbyStop;
+  saved: SavedStop | undefined;
+}
+
+/** A stop, how far away it is, and its soonest buses. */
+export function StopCard({ nearby, saved }: StopCardProps): ReactElement {
+  const styles = useStyles();
+  const width = useContentWidth() - 2 * space.m;
+  const { stop, metres, number } = nearby;
   return (
     <Touchable
       testID={`stop-card-${stop.code}`}
       onPress={() => openStop(stop.code)}
-      style={styles.spaced}
+      style={styles.card}
     >
-      <Card>
-        <PlaceHeading
-          mode="bus"
-          name={stop.description}
-          detail={dotted(stop.code, stop.roadName)}
+      <Row gap={6}>
+        <NumberBadge
+          number={number}
+          isSaved={!!saved}
+          hasPin={hasPin(nearby)}
+        />
+        <Text size="headline" bold>
+          {dotted(saved?.label, stop.description)}
+        </Text>
+        {saved && (
+          <View accessible role="img" aria-label={strings.nearby.saved}>
+            <Icon glyph={Star} size={14} color="amber" filled />
+          </View>
+        )}
+        <Text
+          size="caption"
+          color="secondary"
+          maxFontSizeMultiplier={1.4}
+          style={styles.distance}
         >
-          <Row gap={2}>
-            <Text size="caption" color="secondary" maxFontSizeMultiplier={1.4}>
-              {strings.nearby.metres(metres)}
-            </Text>
-            <Icon glyph={ChevronRight} size={18} color="secondary" />
-          </Row>
-        </PlaceHeading>
-        <ArrivalChips code={stop.code} />
-      </Card>
+          {strings.nearby.metres(metres)}
+        </Text>
+      </Row>
+      <StopDetails stop={stop} width={width} />
+      <ArrivalChips code={stop.code} picked={saved?.services} />
     </Touchable>
   );
-});
+}
 
-const styles = StyleSheet.create({ spaced: { marginBottom: space.s } });
+const useStyles = themedStyles((colors) => ({
+  card: {
+    marginBottom: CARD_GAP,
+    paddingHorizontal: space.m,
+    paddingTop: 5,
+    paddingBottom: space.s,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  distance: { flexShrink: 0, marginLeft: 'auto' },
+}));

@@ -11,10 +11,13 @@ export const BUNDLED_ARCHIVE = 'singapore';
 const LIBRARY_URL = '/maplibre/maplibre-gl.mjs';
 
 let loading: Promise<MapLibre> | undefined;
+let attempt = 0;
 
 async function load(): Promise<MapLibre> {
+  // A browser remembers a failed import, so each attempt has its own address.
+  const url = `${LIBRARY_URL}?v=${attempt++}`;
   const [library, archive] = await Promise.all([
-    import(/* @metro-ignore */ LIBRARY_URL) as Promise<MapLibre>,
+    import(/* @metro-ignore */ url) as Promise<MapLibre>,
     getOwnFile(Asset.fromModule(bundledTiles).uri),
   ]);
   const protocol = new Protocol();
@@ -27,5 +30,9 @@ async function load(): Promise<MapLibre> {
   return library;
 }
 
-/** Loads the browser's map library and the bundled tiles, once. */
-export const loadMapLibre = (): Promise<MapLibre> => (loading ??= load());
+/** Loads the browser's map library and the bundled tiles, until that succeeds. */
+export const loadMapLibre = (): Promise<MapLibre> =>
+  (loading ??= load().catch((error: unknown) => {
+    loading = undefined;
+    throw error;
+  }));

@@ -3,15 +3,23 @@ import {
   GeoJSONSource,
   Layer,
   Map,
+  Marker,
   TransformRequestManager,
-  type MapRef,
+  type LngLat,
 } from '@maplibre/maplibre-react-native';
 import { Asset } from 'expo-asset';
 import Constants from 'expo-constants';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import type { Coordinates } from '@/core/geo';
 import bundledTiles from '../../../../../assets/singapore.pmtiles';
 import { ZOOM_RANGE, type MapCanvasProps } from './map-canvas-props';
-import { mapStyle, MARKER_LAYER, MARKERS_SOURCE } from './map-style';
+import {
+  mapStyle,
+  ONLINE_TILES,
+  roadLines,
+  TRACED_ROADS,
+  tracedRoadsLayer,
+} from './map-style';
 
 // OpenStreetMap asks that apps name themselves. MapLibre's own header would
 // also give away the phone's system version and processor.
@@ -21,30 +29,36 @@ TransformRequestManager.addHeader({
   value: `${Constants.expoConfig?.slug}/${Constants.expoConfig?.version}`,
 });
 
+const toLngLat = ({ lng, lat }: Coordinates): LngLat => [lng, lat];
+const fromLngLat = ([lng, lat]: LngLat): Coordinates => ({ lng, lat });
+
 /** The map on a phone. */
 export function MapCanvas({
   base,
-  markers,
-  center,
-  zoom,
-  isMovable,
-  onTap,
+  roads,
+  camera,
+  marks,
+  gestures,
+  onLoad,
   onFail,
 }: MapCanvasProps): ReactElement | null {
-  const map = useRef<MapRef>(null);
   const [archive, setArchive] = useState<string | null>(null);
+  const reportFailure = useEffectEvent(onFail);
+  const isMovable = gestures !== undefined;
 
   // MapLibre needs a real file: `pmtiles://asset://` crashes on Android.
   useEffect(() => {
     Asset.fromModule(bundledTiles)
       .downloadAsync()
-      .then(({ localUri }) => setArchive(localUri), onFail);
-  }, [onFail]);
+      .then(
+        ({ localUri }) => setArchive(localUri),
+        () => reportFailure(),
+      );
+  }, []);
 
   if (!archive) return null;
   return (
     <Map
-      ref={map}
       mapStyle={mapStyle(base, archive)}
       // A surface view would ignore rounded corners and the sheet's slide.
       androidView="texture"
@@ -56,16 +70,34 @@ export function MapCanvas({
       doubleTapHoldZoom={isMovable}
       touchRotate={false}
       touchPitch={false}
-      onPress={({ nativeEvent: { lngLat } }) =>
-        map.current
-          ?.getZoom()
-          .then((now) => onTap({ lng: lngLat[0], lat: lngLat[1], zoom: now }))
+      onDidFinishLoadingStyle={onLoad}
+      onDidFailLoadingMap={onFail}
+      // A marker's press bubbles up to here too.
+      onPress={({ nativeEvent }) =>
+        gestures?.onTap(fromLngLat(nativeEvent.lngLat))
       }
+      onRegionDidChange={({
+        nativeEvent: { center, zoom, userInteraction },
+      }) => {
+        if (userInteraction)
+          gestures?.onMoved({ center: fromLngLat(center), zoom });
+      }}
     >
-      <Camera center={[center.lng, center.lat]} zoom={zoom} {...ZOOM_RANGE} />
-      <GeoJSONSource id={MARKERS_SOURCE} data={markers}>
-        <Layer {...MARKER_LAYER} />
+      <Camera
+        {...(camera && { center: toLngLat(camera.center), zoom: camera.zoom })}
+        {...ZOOM_RANGE}
+      />
+      <GeoJSONSource id={TRACED_ROADS} data={roadLines(roads)}>
+        <Layer
+          {...tracedRoadsLayer(base)}
+          beforeId={base.tilesUrl && ONLINE_TILES}
+        />
       </GeoJSONSource>
+      {marks?.map(({ key, at, offset, view }) => (
+        <Marker key={key} lngLat={toLngLat(at)} offset={[offset.x, offset.y]}>
+          {view}
+        </Marker>
+      ))}
     </Map>
   );
 }

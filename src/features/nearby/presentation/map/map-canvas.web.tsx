@@ -6,45 +6,59 @@ import {
   useState,
   type ReactElement,
 } from 'react';
+import { useIsOnline } from '@/core/core-context';
+import { BrowserMarks } from './browser-marks';
 import {
   BUNDLED_ARCHIVE,
   loadMapLibre,
   type MapLibre,
 } from './load-maplibre-gl';
 import { ZOOM_RANGE, type MapCanvasProps } from './map-canvas-props';
-import { mapStyle, MARKER_LAYER, MARKERS_SOURCE } from './map-style';
+import {
+  mapStyle,
+  ONLINE_TILES,
+  roadLines,
+  TRACED_ROADS,
+  tracedRoadsLayer,
+} from './map-style';
 
 /** The map in a browser. */
 export function MapCanvas({
   base,
-  markers,
-  center,
-  zoom,
-  isMovable,
-  onTap,
+  roads,
+  camera,
+  marks,
+  gestures,
+  onLoad,
   onFail,
 }: MapCanvasProps): ReactElement {
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Map>();
-  const reportTap = useEffectEvent(onTap);
+  const isOnline = useIsOnline();
+  const currentGestures = useEffectEvent(() => gestures);
+  const reportFailure = useEffectEvent(onFail);
 
   const create = useEffectEvent((library: MapLibre, element: HTMLElement) => {
     const created = new library.Map({
       container: element,
-      center,
-      zoom,
+      ...camera,
       ...ZOOM_RANGE,
-      interactive: isMovable,
+      interactive: gestures !== undefined,
       attributionControl: false,
       dragRotate: false,
       touchPitch: false,
     });
     created.touchZoomRotate.disableRotation();
+    created.keyboard.disableRotation();
     // Tiles that fail are expected: the bundled ones show through.
     created.on('error', () => {});
-    created.on('click', ({ lngLat: { lat, lng } }) =>
-      reportTap({ lat, lng, zoom: created.getZoom() }),
-    );
+    created.on('click', ({ lngLat }) => currentGestures()?.onTap(lngLat));
+    created.on('moveend', ({ originalEvent }) => {
+      if (!originalEvent) return;
+      const [center, zoom] = [created.getCenter(), created.getZoom()];
+      currentGestures()?.onMoved({ center, zoom });
+    });
+    onLoad();
     return created;
   });
 
@@ -56,31 +70,42 @@ export function MapCanvas({
       .then((library) => {
         if (isMounted && element) setMap((created = create(library, element)));
       })
-      .catch(onFail);
+      .catch(() => reportFailure());
     return () => {
       isMounted = false;
       created?.remove();
     };
-  }, [onFail]);
+  }, []);
 
   useEffect(() => {
     const style = mapStyle(base, BUNDLED_ARCHIVE);
-    style.sources[MARKERS_SOURCE] = { type: 'geojson', data: markers };
-    style.layers.push(MARKER_LAYER);
+    const online = style.layers.findIndex(({ id }) => id === ONLINE_TILES);
+    style.sources[TRACED_ROADS] = { type: 'geojson', data: roadLines(roads) };
+    style.layers.splice(
+      online < 0 ? style.layers.length : online,
+      0,
+      tracedRoadsLayer(base),
+    );
     map?.setStyle(style as StyleSpecification);
-  }, [map, base, markers]);
+  }, [map, base, roads]);
 
-  useEffect(() => void map?.setCenter(center), [map, center]);
+  // Unlike a phone's map, this one does not ask again for tiles that failed.
+  useEffect(() => {
+    if (isOnline && map?.getSource(ONLINE_TILES))
+      map.refreshTiles(ONLINE_TILES);
+  }, [map, isOnline]);
+
+  useEffect(() => {
+    if (camera) map?.jumpTo(camera);
+  }, [map, camera]);
 
   return (
     <div
       ref={container}
       data-testid="map-canvas"
-      style={{
-        position: 'absolute',
-        inset: 0,
-        touchAction: isMovable ? 'none' : undefined,
-      }}
-    />
+      style={{ position: 'absolute', inset: 0, touchAction: 'none' }}
+    >
+      {map && marks && <BrowserMarks map={map} marks={marks} />}
+    </div>
   );
 }

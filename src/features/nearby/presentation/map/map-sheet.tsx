@@ -1,40 +1,42 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { openStop } from '@/core/links';
+import { useEffect, type ReactElement } from 'react';
 import { strings } from '@/core/strings';
-import { space } from '@/core/theme/theme';
 import type { SheetControl } from '@/core/ui/sheet/control';
 import { Sheet } from '@/core/ui/sheet/sheet';
-import { StopMap, type MapContent } from './stop-map';
+import { FullMap } from './full-map';
+import type { Surroundings } from './use-map-content';
 
-/** The map at full height, free to pan and zoom. */
+interface MapSheetProps {
+  control: SheetControl;
+  /** `null` once the app may no longer know where the user is. */
+  around: Surroundings | null;
+  /** The position may be wrong, and the sheet covers the warning. */
+  isOutdated: boolean;
+}
+
+/** The map at full height. It waits for the user to come back from a board. */
 export function MapSheet({
   control,
-  ...content
-}: MapContent & { control: SheetControl }): ReactElement {
-  const { title, subtitle } = strings.nearby.map;
+  around,
+  isOutdated,
+}: MapSheetProps): ReactElement {
+  const { map, outdated } = strings.nearby;
+  const isEmpty = around === null;
+
+  useEffect(() => {
+    if (isEmpty) control.close();
+  }, [isEmpty, control]);
+
   return (
     <Sheet
       control={control}
       waitsForReturn
-      title={title}
-      subtitle={subtitle}
+      title={map.title}
+      subtitle={
+        isOutdated ? outdated.title : map.subtitle(around?.stops.length ?? 0)
+      }
       layout="canvas"
     >
-      <View style={styles.map}>
-        <StopMap
-          {...content}
-          view="full"
-          onTap={(stop) => {
-            if (!stop) return;
-            openStop(stop.code);
-          }}
-        />
-      </View>
+      {around && <FullMap around={around} />}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { flex: 1, margin: space.side, marginTop: 0 },
-});

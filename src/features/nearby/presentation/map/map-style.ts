@@ -1,25 +1,30 @@
 // The one style that the phones and the web both draw. It has no text layers:
-// OpenStreetMap's tiles carry their own labels, and glyphs would need a host.
+// glyphs would need a host, so the pins' numbers and names are views.
 import type {
-  CircleLayerSpecification,
   LayerSpecification,
+  LineLayerSpecification,
   StyleSpecification,
 } from '@maplibre/maplibre-react-native';
 import type { FeatureCollection } from 'geojson';
-import type { Coordinates } from '@/core/geo';
 import type { Scheme } from '@/core/theme/palettes';
+import type { RoadSegment } from '@/features/bus/domain/route-guide';
 
-export const MARKERS_SOURCE = 'markers';
+/** Each names a source and its layer. */
+export const ONLINE_TILES = 'online';
+export const TRACED_ROADS = 'traced-roads';
 
-const BUNDLED_COLORS = {
+export const BUNDLED_COLORS = {
   light: {
     water: '#AAD3DF',
-    land: '#F2EFE9',
+    land: '#E3EADB',
     park: '#CDEBB0',
     road: '#FFFFFF',
   },
-  dark: { water: '#12262E', land: '#232624', park: '#22331F', road: '#454A47' },
+  dark: { water: '#12262E', land: '#1F2621', park: '#22331F', road: '#3A423C' },
 };
+
+/** Calms OpenStreetMap's colours, so that the pins stand out. */
+const LIGHT_RASTER = { 'raster-saturation': -0.4 };
 
 /** Turns OpenStreetMap's light tiles dark, and keeps their hues. */
 const DARK_RASTER = {
@@ -76,53 +81,47 @@ export function mapStyle(
     ],
   };
   if (tilesUrl) {
-    style.sources.online = {
+    style.sources[ONLINE_TILES] = {
       type: 'raster',
       tiles: [tilesUrl],
       tileSize: 256,
       maxzoom: 19,
     };
     style.layers.push({
-      id: 'online',
+      id: ONLINE_TILES,
       type: 'raster',
-      source: 'online',
-      paint: scheme === 'dark' ? DARK_RASTER : {},
+      source: ONLINE_TILES,
+      paint: scheme === 'dark' ? DARK_RASTER : LIGHT_RASTER,
     });
   }
   return style;
 }
 
-/** The pins and the user's dot. */
-export const MARKER_LAYER: CircleLayerSpecification = {
-  id: 'markers',
-  type: 'circle',
-  source: MARKERS_SOURCE,
+/** Roads traced from stop to stop. They belong under the online tiles. */
+export const tracedRoadsLayer = ({
+  scheme,
+}: BaseMap): LineLayerSpecification => ({
+  id: TRACED_ROADS,
+  type: 'line',
+  source: TRACED_ROADS,
+  layout: { 'line-cap': 'round' },
   paint: {
-    'circle-color': ['case', ['get', 'isUser'], '#0772FF', '#C0281C'],
-    'circle-radius': [
-      'interpolate',
-      ['linear'],
-      ['zoom'],
-      14,
-      ['case', ['get', 'isUser'], 7, 4.5],
-      16,
-      8,
-    ],
-    'circle-stroke-color': '#FFFFFF',
-    'circle-stroke-width': ['case', ['get', 'isUser'], 3, 1.5],
+    'line-color': BUNDLED_COLORS[scheme].road,
+    // Wide enough for a road's two sides to merge into one.
+    'line-width': ['interpolate', ['exponential', 2], ['zoom'], 13, 4, 18, 64],
   },
-};
+});
 
-export function markers(
-  user: Coordinates,
-  pins: readonly Coordinates[],
-): FeatureCollection {
-  return {
-    type: 'FeatureCollection',
-    features: [...pins, user].map((place) => ({
-      type: 'Feature',
-      properties: { isUser: place === user },
-      geometry: { type: 'Point', coordinates: [place.lng, place.lat] },
-    })),
-  };
-}
+export const roadLines = (
+  roads: readonly RoadSegment[],
+): FeatureCollection => ({
+  type: 'FeatureCollection',
+  features: roads.map((ends) => ({
+    type: 'Feature',
+    properties: {},
+    geometry: {
+      type: 'LineString',
+      coordinates: ends.map(({ lng, lat }) => [lng, lat]),
+    },
+  })),
+});
