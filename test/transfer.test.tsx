@@ -1,4 +1,4 @@
-import { Share } from 'react-native';
+import { Keyboard, Share } from 'react-native';
 import { writeListText } from '../src/features/saved/transfer/domain/list-text';
 import {
   calls,
@@ -9,8 +9,10 @@ import {
   relaunch,
   screen,
   tap,
+  tapAtOnce,
   textOf,
   type,
+  wait,
 } from './support/launch';
 import { phone } from './support/phone';
 import { FIFTY_SAVED, savedStation, savedStop } from './support/saved-items';
@@ -119,6 +121,20 @@ test('it merges: nothing is overwritten or doubled, and Undo takes back all that
   expect(stored()).toEqual(carried([HOME]));
   await open('/saved');
   expect(idsOf('saved-item-')).toEqual(['01012']);
+});
+
+test('a paste puts the keyboard away, and a double tap on Add does not share', async () => {
+  const share = jest.spyOn(Share, 'share');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await launch('/transfer');
+  await paste('SG');
+  expect(dismiss).not.toHaveBeenCalled();
+  await paste(HOME_TEXT);
+  expect(dismiss).toHaveBeenCalled();
+  await wait(1000);
+  await tapAtOnce('Add 1 place');
+  await tapAtOnce(screen.getByText('Share'));
+  expect(share).not.toHaveBeenCalled();
 });
 
 test('what does not fit in fifty is named, before and after adding', async () => {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { PrivacyScreen } from '@/features/about/privacy-screen';
-import { useRunningApp } from '@/shell/running-app';
+import { eraseAllData } from '@/shell/running-app';
 
 export { CrashScreen as ErrorBoundary } from '@/shell/crash-screen';
 
 export default function PrivacyRoute(): ReactElement {
-  return <PrivacyScreen onErase={useRunningApp().eraseAllData} />;
+  return <PrivacyScreen onErase={eraseAllData} />;
 }

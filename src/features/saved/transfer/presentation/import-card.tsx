@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { strings } from '@/core/strings';
 import { Callout } from '@/core/ui/callout';
 import { Card } from '@/core/ui/card';
@@ -15,6 +15,9 @@ import {
   type TextProblem,
 } from '../domain/list-text';
 import { ImportPreview } from './import-preview';
+
+/** A keyboard can enter a whole word at once. */
+const LONGEST_TYPED_CHANGE = 20;
 
 function describeProblem(problem: TextProblem): string {
   const text = strings.transfer;
@@ -36,6 +39,13 @@ export function ImportCard(): ReactElement {
   const reading = pasted.trim() ? readListText(pasted) : null;
   const clear = (): void => setPasted('');
   const text = strings.transfer;
+
+  function change(next: string): void {
+    // After a paste, the keyboard would only hide the answer under the field.
+    if (next.length - pasted.length > LONGEST_TYPED_CHANGE) Keyboard.dismiss();
+    setPasted(next);
+  }
+
   return (
     <Card>
       <Text role="heading" size="headline" bold>
@@ -48,7 +58,7 @@ export function ImportCard(): ReactElement {
         label={text.field}
         placeholder={text.placeholder}
         value={pasted}
-        onChangeText={setPasted}
+        onChangeText={change}
         autoCapitalize="none"
         autoCorrect={false}
         after={

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCore } from '@/core/core-context';
 import { strings } from '@/core/strings';
 import { dotted } from '@/core/strings/format';
@@ -34,7 +34,6 @@ export function ImportPreview({
   const text = strings.transfer;
 
   async function add(): Promise<void> {
-    Keyboard.dismiss();
     const result = await saved.addAll(places);
     if (typeof result === 'string') showRefusal(notices, result);
     else if (result.leftOut.length === 0) onAllAdded();
