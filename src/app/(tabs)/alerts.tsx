@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AlertsScreen } from '@/features/rail/presentation/alerts/alerts-screen';
+import { AlertsScreen } from '@/features/rail/presentation/alerts-screen';
 
 export { CrashScreen as ErrorBoundary } from '@/shell/crash-screen';
 

@@ -9,17 +9,22 @@ import type { RailServices } from '@/features/rail/presentation/rail-context';
 import type { Foundation } from './foundation';
 
 /** `isSampleFailing` is the sample source's switch, if that is the source. */
-export function createRailServices({ settings }: Foundation): RailServices & {
+export function createRailServices({
+  settings,
+  clock,
+}: Foundation): RailServices & {
   isSampleFailing?: StoreApi<boolean>;
 } {
-  const sample = settings.railSample ? createSampleRailStatus() : undefined;
+  const sample = settings.railSample
+    ? createSampleRailStatus(clock.now)
+    : undefined;
   const source = sample ?? noRailStatus;
   return {
     // As functions, so that the tables load only when a screen asks.
     network: () => railNetwork,
     trainServices: () => trainServices,
-    crowds: createCrowds(source),
-    alerts: createAlerts(source),
+    crowds: createCrowds(source, clock),
+    alerts: createAlerts(source, clock),
     isSample: settings.railSample,
     isSampleFailing: sample?.isFailing,
   };

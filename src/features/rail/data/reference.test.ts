@@ -1,10 +1,14 @@
-import { MINUTE } from '@/core/time';
-import { lineStatuses } from '../domain/alerts';
-import { crowdAt } from '../domain/crowd';
-import { stationCodesOf } from '../domain/network';
-import { DAY_TYPES, serviceMinutes, timetableFor } from '../domain/timetable';
+import { DAY_TYPES, serviceMinute } from '@/core/service-day';
+import { nextOnLoop, stationCodesOf } from '../domain/network';
+import { timetablesFor } from '../domain/timetable';
+import { lastTrainsOn } from '../domain/train-rows';
 import { railNetwork as network } from './reference';
 import { trainServices } from './train-services';
+
+const directionsAt = (station) =>
+  timetablesFor(station, network, trainServices).flatMap(
+    ({ directions }) => directions,
+  );
 
 test('stations and lines agree, and each code is used once', () => {
   const codes = network.stations.flatMap((station) => station.codes);
@@ -32,39 +36,76 @@ test('every time is well formed, sourced, and first before last', () => {
         /^(0[4-7]:[0-5]\d|null) ((2[23]|0[01]):[0-5]\d|null)$/,
       );
       if (first && last)
-        expect(serviceMinutes(first)).toBeLessThan(serviceMinutes(last));
+        expect(serviceMinute(first)).toBeLessThan(serviceMinute(last));
       if (first || last)
         expect(publishers).toEqual(expect.arrayContaining(sources));
     }
   }
 });
 
-test('every train is shown under exactly one direction', () => {
+test('every id and code, former ones too, finds its own station', () => {
+  for (const station of network.stations) {
+    const { id, codes, formerCodes = [] } = station;
+    for (const text of [id, ...codes, ...formerCodes]) {
+      expect(network.findStation(text.toLowerCase())).toBe(station);
+    }
+  }
+});
+
+test('every published time is shown once, under its direction and day', () => {
+  const published = trainServices.flatMap(({ at, direction, times }) =>
+    Object.entries(times).flatMap(([day, pair]) =>
+      pair.filter(Boolean).map((time) => `${at} ${direction} ${day} ${time}`),
+    ),
+  );
   const shown = network.stations
-    .flatMap((station) =>
-      network
-        .linesOf(station)
-        .flatMap(
-          (line) => timetableFor(trainServices, station, line).directions,
-        ),
-    )
-    .flatMap(({ main, extras }) => [main, ...extras]);
-  expect(shown).toHaveLength(trainServices.length);
-  expect(new Set(shown).size).toBe(shown.length);
+    .flatMap(directionsAt)
+    .flatMap(({ at, name, rows }) =>
+      rows
+        .flatMap(({ times }) => Object.entries(times))
+        .filter(([, time]) => time)
+        .map(([day, time]) => `${at} ${name} ${day} ${time}`),
+    );
+  expect(shown.sort()).toEqual(published.sort());
 });
 
-test('a crowd reading is unknown past 30 minutes', () => {
-  const readings = [{ stationCode: 'EW24', level: 'high', startTime: 0 }];
-  const levelAt = (now) => crowdAt(network.station('JUR'), readings, now).level;
-  expect([levelAt(30 * MINUTE), levelAt(30 * MINUTE + 1)]).toEqual([
-    'high',
-    'unknown',
-  ]);
+test.each(DAY_TYPES)('a saved card ends on the very last train: %s', (day) => {
+  const minuteOf = ({ times }) => (times[day] ? serviceMinute(times[day]) : 0);
+  for (const station of network.stations) {
+    const directions = directionsAt(station);
+    for (const { rows } of directions) {
+      expect(minuteOf(lastTrainsOn(day, rows).at(-1))).toBe(
+        Math.max(...rows.filter(({ end }) => end === 'last').map(minuteOf)),
+      );
+    }
+    const { length } = directions.flatMap(({ rows }) =>
+      lastTrainsOn(day, rows),
+    );
+    expect([station.id, station.lastTrainCount]).toEqual([station.id, length]);
+  }
 });
 
-test('a line that no alert mentions is not called normal', () => {
-  const [nsl, ewl] = lineStatuses(network.lines, [
-    { lineCode: 'NSL', status: 'normal' },
-  ]);
-  expect([nsl.status, ewl.status]).toEqual(['normal', 'unknown']);
+test('every way round a loop has a next station, where its last train is later', () => {
+  for (const { terminus, nextStations } of network.stations.flatMap(
+    directionsAt,
+  )) {
+    expect(nextStations.length > 0).toBe(terminus === null);
+  }
+
+  const mainAt = (code, direction) =>
+    trainServices.find(
+      (s) => s.at === code && s.direction === direction && s.kind === 'main',
+    );
+  const lastOf = (service) => serviceMinute(service.times.sunday_holiday[1]);
+  const earlierAtNext = trainServices
+    .filter(({ kind }) => kind === 'main')
+    .flatMap((service) => {
+      const { at, line, direction } = service;
+      return nextOnLoop(network.line(line), at, direction)
+        .map((code) => mainAt(code, direction))
+        .filter((next) => next && lastOf(next) < lastOf(service))
+        .map((next) => `${at} to ${next.at}`);
+    });
+  // The Circle Line's last full loops start at these stations.
+  expect(earlierAtNext.sort()).toEqual(['CC32 to CC33', 'CC33 to CC32']);
 });

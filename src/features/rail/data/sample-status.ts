@@ -23,16 +23,16 @@ const DISRUPTION = {
     'Sample alert: no train service from Serangoon to Boon Keng because of a signal fault.',
 } satisfies Partial<RailAlert>;
 
-const readings = (): CrowdReading[] =>
+const readings = (now: number): CrowdReading[] =>
   railNetwork.stations.flatMap(({ codes }) =>
     codes.map((stationCode) => ({
       stationCode,
       level: LEVEL_BY_LINE_COUNT[codes.length] ?? 'high',
-      startTime: Date.now() - 4 * MINUTE,
+      startTime: now - 4 * MINUTE,
     })),
   );
 
-const alerts = (): RailAlert[] =>
+const alerts = (now: number): RailAlert[] =>
   railNetwork.lines.map(({ code }) => ({
     id: `sample-${code}`,
     lineCode: code,
@@ -42,15 +42,15 @@ const alerts = (): RailAlert[] =>
     freeBus: null,
     shuttle: null,
     message: '',
-    createdAt: Date.now() - 12 * MINUTE,
+    createdAt: now - 12 * MINUTE,
     ...(code === DISRUPTION.lineCode && DISRUPTION),
   }));
 
 /** Made-up crowds and one made-up disruption. Screens label them as samples. */
-export function createSampleRailStatus(): SampleRailStatus {
+export function createSampleRailStatus(now: () => number): SampleRailStatus {
   const isFailing = createStore(() => false);
-  const answer = async <T>(make: () => T): Promise<Result<T>> =>
-    isFailing.getState() ? failure('server') : success(make());
+  const answer = async <T>(make: (now: number) => T): Promise<Result<T>> =>
+    isFailing.getState() ? failure('server') : success(make(now()));
   return {
     isFailing,
     getReadings: () => answer(readings),

@@ -1,4 +1,4 @@
-import type { TrainService } from '../domain/timetable';
+import type { TrainService } from '../domain/train-service';
 import trainTimes from './train-times.json';
 
 /** Every first and last train. reference.test.ts checks the file's shape. */

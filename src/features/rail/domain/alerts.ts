@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Clock } from '@/core/clock';
 import type { FailureCause, Result } from '@/core/result';
-import type { RailLine } from './network';
 import { oncePerMinute } from './once-per-minute';
 
 export interface RailAlert {
@@ -24,7 +24,12 @@ export interface AlertSource {
 
 export interface AlertsState {
   /** The last good reply, which outlives a failure. */
-  reply: { alerts: RailAlert[]; fetchedAt: number } | null;
+  reply: {
+    alerts: RailAlert[];
+    fetchedAt: number;
+    /** The same moment in steady time, which no change of clock moves. */
+    steadyAt: number;
+  } | null;
   failure: FailureCause | null;
 }
 
@@ -34,7 +39,7 @@ export interface Alerts {
   refresh(): Promise<void>;
 }
 
-export function createAlerts(source: AlertSource): Alerts {
+export function createAlerts(source: AlertSource, clock: Clock): Alerts {
   const store = createStore<AlertsState>(() => ({
     reply: null,
     failure: null,
@@ -42,40 +47,20 @@ export function createAlerts(source: AlertSource): Alerts {
 
   return {
     store,
-    refresh: oncePerMinute(async () => {
+    refresh: oncePerMinute(clock, async () => {
       const result = await source.getAlerts();
       store.setState(
         result.ok
           ? {
-              reply: { alerts: result.value, fetchedAt: Date.now() },
+              reply: {
+                alerts: result.value,
+                fetchedAt: clock.now(),
+                steadyAt: clock.steady(),
+              },
               failure: null,
             }
           : { failure: result.cause },
       );
     }),
   };
-}
-
-export interface LineStatus {
-  line: RailLine;
-  /** A line is `normal` only when a source said so. */
-  status: RailAlert['status'] | 'unknown';
-  disruptions: RailAlert[];
-}
-
-/** Each line's status, disrupted lines first. */
-export function lineStatuses(
-  lines: readonly RailLine[],
-  alerts: readonly RailAlert[] = [],
-): LineStatus[] {
-  const statuses = lines.map((line): LineStatus => {
-    const own = alerts.filter(({ lineCode }) => lineCode === line.code);
-    const disruptions = own.filter(({ status }) => status === 'disrupted');
-    const status = (disruptions[0] ?? own[0])?.status ?? 'unknown';
-    return { line, status, disruptions };
-  });
-  return [
-    ...statuses.filter(({ status }) => status === 'disrupted'),
-    ...statuses.filter(({ status }) => status !== 'disrupted'),
-  ];
 }

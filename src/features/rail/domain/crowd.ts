@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Clock } from '@/core/clock';
 import type { Result } from '@/core/result';
 import { ageOf, MINUTE } from '@/core/time';
 import type { RailStation } from './network';
@@ -21,32 +22,19 @@ export interface CrowdSource {
   getReadings(): Promise<Result<CrowdReading[]>>;
 }
 
-interface CrowdsState {
-  readings: CrowdReading[];
-  isConnected: boolean;
-}
-
 export interface Crowds {
-  store: StoreApi<CrowdsState>;
+  store: StoreApi<CrowdReading[]>;
   /** Asks at most once a minute. After a failure, old readings age out. */
   refresh(): Promise<void>;
 }
 
-export function createCrowds(source: CrowdSource): Crowds {
-  const store = createStore<CrowdsState>(() => ({
-    readings: [],
-    isConnected: true,
-  }));
-
+export function createCrowds(source: CrowdSource, clock: Clock): Crowds {
+  const store = createStore<CrowdReading[]>(() => []);
   return {
     store,
-    refresh: oncePerMinute(async () => {
+    refresh: oncePerMinute(clock, async () => {
       const result = await source.getReadings();
-      store.setState(
-        result.ok
-          ? { readings: result.value }
-          : { isConnected: result.cause !== 'not-connected' },
-      );
+      if (result.ok) store.setState(result.value, true);
     }),
   };
 }

@@ -6,6 +6,8 @@ export interface LineSegment {
   /** A `loop` closes on its first code; a `branch` includes its junction. */
   shape: 'linear' | 'branch' | 'loop';
   stationCodes: string[];
+  /** On a loop, the directions whose trains run in this order, and against it. */
+  directions?: { onward: string[]; back: string[] };
 }
 
 export interface RailLine {
@@ -28,6 +30,8 @@ export interface RailStation extends Coordinates {
   /** Codes that it has given up, which people still type. */
   formerCodes?: string[];
   lineCodes: string[];
+  /** The rows on its saved card, which keeps room for them before times load. */
+  lastTrainCount: number;
 }
 
 export interface RailReference {
@@ -51,6 +55,25 @@ export interface RailNetwork extends RailReference {
 export const stationCodesOf = (line: RailLine): string[] => [
   ...new Set(line.segments.flatMap((segment) => segment.stationCodes)),
 ];
+
+/** The codes that come next on a loop. At its hub, one direction goes both ways. */
+export function nextOnLoop(
+  line: RailLine,
+  at: string,
+  direction: string,
+): string[] {
+  return line.segments.flatMap(({ stationCodes: codes, directions }) => {
+    const index = codes.indexOf(at);
+    if (!directions || index < 0) return [];
+    const steps = [
+      ...(directions.onward.includes(direction) ? [1] : []),
+      ...(directions.back.includes(direction) ? [-1] : []),
+    ];
+    return steps.flatMap(
+      (step) => codes.at((index + step) % codes.length) ?? [],
+    );
+  });
+}
 
 /** The reference data, with its look-ups. */
 export function createNetwork(reference: RailReference): RailNetwork {

@@ -1,11 +1,15 @@
-import { ageOf, MINUTE } from '@/core/time';
+import type { Clock } from '@/core/clock';
+import { MINUTE } from '@/core/time';
 
 /** Drops the calls made within 60 s of the last one that ran. */
-export function oncePerMinute(task: () => Promise<void>): () => Promise<void> {
+export function oncePerMinute(
+  clock: Clock,
+  task: () => Promise<void>,
+): () => Promise<void> {
   let ranAt = -Infinity;
   return async () => {
-    if (ageOf(ranAt, Date.now()) < MINUTE) return;
-    ranAt = Date.now();
+    if (clock.steady() - ranAt < MINUTE) return;
+    ranAt = clock.steady();
     await task();
   };
 }

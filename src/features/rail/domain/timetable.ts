@@ -1,81 +1,78 @@
-import type { RailLine, RailStation } from './network';
+import {
+  nextOnLoop,
+  type RailLine,
+  type RailNetwork,
+  type RailStation,
+} from './network';
+import { trainRows, type TrainRows } from './train-rows';
+import type { TrainService } from './train-service';
 
-export const DAY_TYPES = ['weekday', 'saturday', 'sunday_holiday'] as const;
-export type DayType = (typeof DAY_TYPES)[number];
-
-/** `HH:mm`, or `null` where no source gives the time. */
-export type TrainTime = string | null;
-
-/** The first and last trains from one platform to one destination. */
-export interface TrainService {
-  /** A station code. */
+/** The trains that leave one platform one way. */
+export interface Direction extends TrainRows {
+  /** The station's code on this line. */
   at: string;
-  line: string;
-  direction: string;
-  towards: string;
-  /** Each direction has one `main` service; the others are listed beneath it. */
-  kind: 'main' | 'short' | 'connection' | 'through';
-  times: Partial<Record<DayType, [first: TrainTime, last: TrainTime]>>;
-  /** Where a loop's last train stops part-way. */
-  lastEndsAt?: string;
-  isApproximate?: boolean;
-  asOf?: string;
-  sources?: string[];
-}
-
-export interface Direction {
-  main: TrainService;
-  /** Earliest last train first. */
-  extras: TrainService[];
+  /** As published: a terminus, or a way round a loop such as "Clockwise". */
+  name: string;
+  /** The station that it leads to, or `null` on a loop. */
+  terminus: string | null;
+  /** On a loop, where its trains stop next. */
+  nextStations: string[];
+  isApproximate: boolean;
 }
 
 export interface LineTimetable {
+  line: RailLine;
   directions: Direction[];
-  isApproximate: boolean;
   /** The date of the oldest time shown; missing if there is no time at all. */
   asOf: string | undefined;
   /** The date of an extension that some of the times are older than. */
   predates: string | null;
 }
 
-/** Trains rest between 02:00 and 04:00, so the service day turns over then. */
-const SERVICE_DAY_STARTS_AT_HOUR = 3;
-
-export const isAfterMidnight = (time: string): boolean =>
-  Number(time.slice(0, 2)) < SERVICE_DAY_STARTS_AT_HOUR;
-
-/** Minutes into the service day, in which 00:17 comes after 23:28. */
-export const serviceMinutes = (time: string): number =>
-  (Number(time.slice(0, 2)) + (isAfterMidnight(time) ? 24 : 0)) * 60 +
-  Number(time.slice(3));
-
-const lastTrainOrder = ({ times }: TrainService): number =>
-  times.weekday?.[1] ? serviceMinutes(times.weekday[1]) : 0;
-
-/** A station's times on one of its lines, by direction. */
-export function timetableFor(
-  allServices: readonly TrainService[],
-  station: RailStation,
+function directionsOf(
+  services: TrainService[],
   line: RailLine,
-): LineTimetable {
-  const services = allServices.filter(
-    ({ at, line: code }) => code === line.code && station.codes.includes(at),
-  );
-  const [asOf] = services.flatMap((service) => service.asOf ?? []).sort();
-  const { extendedOn } = line;
+  network: RailNetwork,
+): Direction[] {
+  const asStation = (name: string): string | null =>
+    network.stations.some((station) => station.name === name) ? name : null;
 
-  return {
-    directions: services
-      .filter(({ kind }) => kind === 'main')
-      .map((main) => ({
-        main,
-        extras: services
-          .filter((other) => other !== main)
-          .filter(({ direction }) => direction === main.direction)
-          .sort((a, b) => lastTrainOrder(a) - lastTrainOrder(b)),
-      })),
-    isApproximate: services.some((service) => service.isApproximate),
-    asOf,
-    predates: asOf && extendedOn && asOf < extendedOn ? extendedOn : null,
-  };
+  return services
+    .filter(({ kind }) => kind === 'main')
+    .map((main) => {
+      const { at, direction, towards } = main;
+      const extras = services.filter(
+        (other) => other !== main && other.direction === direction,
+      );
+      return {
+        at,
+        name: direction,
+        terminus: asStation(direction) ?? asStation(towards),
+        nextStations: nextOnLoop(line, at, direction).flatMap(
+          (code) => network.stationAt(code)?.name ?? [],
+        ),
+        isApproximate: !!main.isApproximate,
+        ...trainRows(main, extras, asStation(towards)),
+      };
+    });
+}
+
+/** A station's times on each of its lines, by direction. */
+export function timetablesFor(
+  station: RailStation,
+  network: RailNetwork,
+  allServices: readonly TrainService[],
+): LineTimetable[] {
+  const here = allServices.filter(({ at }) => station.codes.includes(at));
+  return network.linesOf(station).map((line) => {
+    const services = here.filter((service) => service.line === line.code);
+    const [asOf] = services.flatMap((service) => service.asOf ?? []).sort();
+    const { extendedOn } = line;
+    return {
+      line,
+      directions: directionsOf(services, line, network),
+      asOf,
+      predates: asOf && extendedOn && asOf < extendedOn ? extendedOn : null,
+    };
+  });
 }

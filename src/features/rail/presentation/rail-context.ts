@@ -2,7 +2,7 @@ import { createServiceContext } from '@/core/service-context';
 import type { Alerts } from '../domain/alerts';
 import type { Crowds } from '../domain/crowd';
 import type { RailNetwork } from '../domain/network';
-import type { TrainService } from '../domain/timetable';
+import type { TrainService } from '../domain/train-service';
 
 export interface RailServices {
   network(): RailNetwork;

@@ -1,12 +1,9 @@
-import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useIsOnline, useNow } from '@/core/core-context';
 import { strings } from '@/core/strings';
 import type { TextColor } from '@/core/theme/palettes';
-import { formatMoment, MINUTE } from '@/core/time';
-import { Chip } from '@/core/ui/chip';
-import { Icon } from '@/core/ui/icon';
+import { formatMoment } from '@/core/time';
 import { Row } from '@/core/ui/row';
 import { Text } from '@/core/ui/text';
 import { crowdAt, type CrowdLevel } from '../domain/crowd';
@@ -24,30 +21,27 @@ const CROWD_COLORS: Record<CrowdLevel, TextColor> = {
 
 interface StationBadgesProps {
   station: RailStation;
-  /** Adds when the crowd was measured, or why it is unknown. */
-  withCrowdNote?: boolean;
+  /** Adds when the crowd was measured. */
+  withCrowdTime?: boolean;
+  /** Shown after the codes. */
+  children?: ReactNode;
 }
 
 /** A station's codes in their line colours, and its crowd level. */
 export function StationBadges({
   station,
-  withCrowdNote,
+  withCrowdTime,
+  children,
 }: StationBadgesProps): ReactElement {
   const { crowds } = useRail();
-  const { readings, isConnected } = useStore(crowds.store);
+  const readings = useStore(crowds.store);
   const isOnline = useIsOnline();
-  useRefreshInView(crowds.refresh, 5 * MINUTE);
+  useRefreshInView(crowds.refresh);
 
-  const { level, note } = useNow((now) => {
-    const because = strings.rail.crowdUnknownBecause;
-    if (!isOnline) return { level: 'unknown' as const, note: because.offline };
-    const { level, measuredAt } = crowdAt(station, readings, now);
-    return {
-      level,
-      note: measuredAt
-        ? strings.updated(formatMoment(measuredAt, now))
-        : because[isConnected ? 'no-reading' : 'not-connected'],
-    };
+  const { level, time } = useNow((now) => {
+    const crowd = crowdAt(station, isOnline ? readings : [], now);
+    const time = crowd.measuredAt && formatMoment(crowd.measuredAt, now);
+    return { level: crowd.level, time };
   });
 
   return (
@@ -55,15 +49,20 @@ export function StationBadges({
       {station.codes.map((code) => (
         <CodeBadge key={code} code={code} />
       ))}
-      <Chip testID="crowd-badge">
-        <Icon glyph={Users} size={15} color={CROWD_COLORS[level]} />
-        <Text>{strings.rail.crowd[level]}</Text>
-      </Chip>
-      {withCrowdNote && (
+      {children}
+      <Text
+        testID="crowd-badge"
+        size="caption"
+        bold={level !== 'unknown'}
+        color={CROWD_COLORS[level]}
+      >
+        {strings.rail.crowd[level]}
+      </Text>
+      {withCrowdTime && time ? (
         <Text size="caption" color="secondary">
-          {note}
+          {strings.updated(time)}
         </Text>
-      )}
+      ) : null}
     </Row>
   );
 }

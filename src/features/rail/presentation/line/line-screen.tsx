@@ -1,22 +1,27 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { goBack } from '@/core/links';
 import { strings } from '@/core/strings';
+import { space } from '@/core/theme/theme';
 import { SampleTag } from '@/core/ui/sample-tag';
 import { Screen } from '@/core/ui/screen';
 import { ScrollPage } from '@/core/ui/scroll-page';
 import { TitleSlab } from '@/core/ui/title-slab';
+import { affectedCodes } from '../../domain/line-status';
 import { stationCodesOf, type RailLine } from '../../domain/network';
-import { LineStatusList } from '../alerts/line-status-list';
-import { useLineStatuses } from '../alerts/use-line-statuses';
 import { CodeBadge } from '../code-badge';
 import { useRail } from '../rail-context';
-import { Timeline } from './timeline';
+import { StatusCard } from '../status/status-card';
+import { StatusNote } from '../status/status-note';
+import { StatusText } from '../status/status-text';
+import { useLineStatuses } from '../status/use-line-statuses';
+import { SegmentStations } from './segment-stations';
 
-/** A line's stations in order, under its alert if it has one. */
+/** A line's stations in order, under its status. */
 export function LineScreen({ line }: { line: RailLine }): ReactElement {
   const { isSample } = useRail();
-  const { statuses, problem } = useLineStatuses([line]);
-  const isDisrupted = statuses.some(({ status }) => status === 'disrupted');
+  const statuses = useLineStatuses([line]);
+  const affected = statuses.flatMap(affectedCodes);
 
   return (
     <Screen>
@@ -25,18 +30,31 @@ export function LineScreen({ line }: { line: RailLine }): ReactElement {
         subtitle={strings.rail.stationCount(stationCodesOf(line).length)}
         onBack={goBack}
       >
-        <CodeBadge code={line.code} />
+        <View style={styles.code}>
+          <CodeBadge code={line.code} />
+        </View>
       </TitleSlab>
       {isSample && <SampleTag detail={strings.sample.status} />}
       <ScrollPage>
-        <LineStatusList
-          statuses={isDisrupted ? statuses : []}
-          problem={problem}
-        />
+        <StatusNote statuses={statuses} />
+        {statuses
+          .filter(({ status }) => status !== 'unknown')
+          .map((status) => (
+            <StatusCard key={line.code} {...status}>
+              <StatusText status={status.status} size="body" />
+            </StatusCard>
+          ))}
         {line.segments.map((segment) => (
-          <Timeline key={segment.name} line={line} segment={segment} />
+          <SegmentStations
+            key={segment.name}
+            line={line}
+            segment={segment}
+            affected={affected}
+          />
         ))}
       </ScrollPage>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ code: { paddingRight: space.s } });

@@ -8,25 +8,20 @@ import { Screen } from '@/core/ui/screen';
 import { ScrollPage } from '@/core/ui/scroll-page';
 import { TitleSlab } from '@/core/ui/title-slab';
 import { usePullToRefresh } from '@/core/ui/use-pull-to-refresh';
-import { useRail } from '../rail-context';
-import { LineStatusList } from './line-status-list';
-import { useLineStatuses } from './use-line-statuses';
+import { useRail } from './rail-context';
+import { LineStatusList } from './status/line-status-list';
+import { useLineStatuses } from './status/use-line-statuses';
 
 /** Every line's status, disrupted lines first. */
 export function AlertsScreen(): ReactElement {
   const { network, alerts, isSample } = useRail();
   const isOnline = useIsOnline();
-  const { updatedAt, ...shown } = useLineStatuses(network().lines);
+  const statuses = useLineStatuses(network().lines);
   const pull = usePullToRefresh(async () => isOnline && alerts.refresh());
 
   return (
     <Screen isTab>
-      <TitleSlab
-        title={strings.tabs.alerts}
-        subtitle={
-          updatedAt && !shown.problem ? strings.updated(updatedAt) : undefined
-        }
-      >
+      <TitleSlab title={strings.tabs.alerts}>
         <RefreshButton pull={pull} />
       </TitleSlab>
       {isSample && <SampleTag detail={strings.sample.status} />}
@@ -34,7 +29,7 @@ export function AlertsScreen(): ReactElement {
         testID="alerts-list"
         refreshControl={<RefreshControl {...pull} />}
       >
-        <LineStatusList {...shown} />
+        <LineStatusList statuses={statuses} />
       </ScrollPage>
     </Screen>
   );
