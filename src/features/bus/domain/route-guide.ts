@@ -52,7 +52,7 @@ export interface RouteGuide {
   acrossTheRoad(code: string): BusStop | null;
   /** For each service that goes on to any of some stops, its shortest ride. */
   rides(from: string, to: readonly BusStop[]): Ride[];
-  /** Each service's first direction, in natural order. */
+  /** Each service's first direction. */
   services(): readonly Route[];
   /** A service's directions. `12E` finds `12e` unless both exist. */
   routesOf(serviceNo: string): readonly Route[];

@@ -1,0 +1,67 @@
+// LTA's BusRoutes, checked and mapped. A bad value costs that value, a bad row
+// that row, and only a bad envelope the whole page.
+import * as z from 'zod/mini';
+import { failure, success, type Result } from '@/core/result';
+import { serviceMinute, type DayType } from '@/core/service-day';
+import { orNull, validRows } from '@/core/validation';
+import { STOP_CODE } from '@/features/bus/domain/bus-stop';
+import type { Hours } from '@/features/bus/domain/service-hours';
+import type { RoutePage } from '../domain/route-source';
+
+const NO_BUS = '-';
+
+/** Midnight is `2400`, and `0000` is an error. */
+const TIME = /^(?!0000)(([01]\d|2[0-3])[0-5]\d|2400)$/;
+
+const text = orNull(z.string());
+
+const routesReply = z.object({ value: z.array(z.unknown()) });
+
+const routeRow = z.object({
+  ServiceNo: z.string().check(z.trim(), z.minLength(1), z.maxLength(12)),
+  Operator: orNull(z.string().check(z.maxLength(12))),
+  Direction: z.literal([1, 2]),
+  StopSequence: z.number(),
+  BusStopCode: z.string().check(z.regex(STOP_CODE)),
+  Distance: orNull(z.number().check(z.gte(0))),
+  WD_FirstBus: text,
+  WD_LastBus: text,
+  SAT_FirstBus: text,
+  SAT_LastBus: text,
+  SUN_FirstBus: text,
+  SUN_LastBus: text,
+});
+
+function toSpan(first: string | null, last: string | null): Hours[DayType] {
+  if (first === NO_BUS && last === NO_BUS) return null;
+  if (!first || !last || !TIME.test(first) || !TIME.test(last)) {
+    return 'unknown';
+  }
+  const span = { first: serviceMinute(first), last: serviceMinute(last) };
+  // A few rows have their last bus before their first, such as 2359 to 2340.
+  return span.first <= span.last ? span : 'unknown';
+}
+
+/** Fails with `unreadable`. */
+export function parseRoutesPage(body: unknown): Result<RoutePage> {
+  const reply = routesReply.safeParse(body);
+  if (!reply.success) return failure('unreadable');
+  const rows = validRows(routeRow, reply.data.value).map((row) => ({
+    serviceNo: row.ServiceNo,
+    operator: row.Operator ?? '',
+    direction: row.Direction,
+    sequence: row.StopSequence,
+    stopCode: row.BusStopCode,
+    km: row.Distance,
+    hours: {
+      weekday: toSpan(row.WD_FirstBus, row.WD_LastBus),
+      saturday: toSpan(row.SAT_FirstBus, row.SAT_LastBus),
+      sunday_holiday: toSpan(row.SUN_FirstBus, row.SUN_LastBus),
+    },
+  }));
+  const rowCount = reply.data.value.length;
+  // A page with no good row among many is a changed format, not a bad row.
+  return rowCount > 1 && rows.length === 0
+    ? failure('unreadable')
+    : success({ rows, rowCount });
+}
