@@ -49,4 +49,27 @@ export const routes = {
   notRunning: (next: FirstBus | null): string =>
     dotted('Not running', next && firstBus(next)),
   mayBeDown: 'Buses should be running now, so live times may be down.',
+
+  page: {
+    title: (serviceNo: string): string => `Bus ${serviceNo}`,
+    notListed: (serviceNo: string): string =>
+      `Bus ${serviceNo} is not in the list of routes.`,
+    notInSample: (serviceNo: string): string =>
+      `Bus ${serviceNo} is not in the sample data.`,
+    offlineDetail: 'They load by themselves once you are online.',
+    notOnRoute: (serviceNo: string, stop: string): string =>
+      `Bus ${serviceNo} does not call at ${stop}.`,
+    wholeRoute: 'Here is its whole route.',
+    otherDirection: 'Other direction',
+    at: (stop: string): string => `At ${stop}`,
+    from: (stop: string): string => `From ${stop}`,
+    endsHere: 'The route ends here.',
+    today: (first: string, last: string): string => `Today ${first} – ${last}`,
+    noBusToday: 'No bus today',
+    hoursUnknown: 'Today’s hours are not known',
+    holiday: 'Public holiday: Sunday’s hours apply.',
+    earlierStops: (count: number): string => plural(count, 'earlier stop'),
+    hideEarlierStops: 'Hide earlier stops',
+    here: 'Here',
+  },
 };

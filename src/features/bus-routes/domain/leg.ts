@@ -1,5 +1,8 @@
 import type { Route, RouteGuide } from '@/features/bus/domain/route-guide';
 
+/** Anything longer is no bus, and would only fill the page. */
+const LONGEST_SERVICE_NO = 13;
+
 /** What the Route page shows: one direction, and the rider's place on it. */
 export interface Leg {
   route: Route;
@@ -16,7 +19,10 @@ export interface LegRequest {
 
 /** Reads a service number as people write it, such as "Bus 12E". */
 export const parseServiceNo = (text: string): string =>
-  text.replace(/^\s*(bus|service)/i, '').replace(/\s/g, '');
+  text
+    .replace(/\s/g, '')
+    .replace(/^(bus|service)(?=.)/i, '')
+    .slice(0, LONGEST_SERVICE_NO);
 
 const boardsAt = ({ stopCodes }: Route, stop?: string): boolean =>
   stop !== undefined && stopCodes.slice(0, -1).includes(stop);
@@ -42,18 +48,17 @@ export function findLeg(
   return { route, position: position < 0 ? null : position };
 }
 
-/** The service's other direction, from this stop or the one across the road. */
-export function oppositeLeg(
+/** Asks for the other direction, from this stop or the one across the road. */
+export function otherDirection(
   guide: RouteGuide,
   { route, position }: Leg,
-): Leg | null {
+): LegRequest | null {
   const other = guide.routesOf(route.serviceNo).find((it) => it !== route);
   if (!other) return null;
   const here = position === null ? undefined : route.stopCodes[position];
-  const stop = here
-    ? [here, guide.acrossTheRoad(here)?.code].find((code) =>
-        boardsAt(other, code),
-      )
-    : undefined;
-  return findLeg([other], { stop });
+  const nearby = here ? [here, guide.acrossTheRoad(here)?.code] : [];
+  return {
+    stop: nearby.find((code) => boardsAt(other, code)),
+    to: other.destinationCode,
+  };
 }
