@@ -1,12 +1,14 @@
 // LTA's BusRoutes, checked and mapped. A bad value costs that value, a bad row
 // that row, and only a bad envelope the whole page.
 import * as z from 'zod/mini';
+import type { Page } from '@/core/paged-list/definition';
 import { failure, success, type Result } from '@/core/result';
 import { serviceMinute, type DayType } from '@/core/service-day';
 import { orNull, validRows } from '@/core/validation';
+import type { LtaClient } from '@/features/bus/data/lta-client';
 import { STOP_CODE } from '@/features/bus/domain/bus-stop';
 import type { Hours } from '@/features/bus/domain/service-hours';
-import type { RoutePage } from '../domain/route-source';
+import type { RouteRow, RouteSource } from '../domain/route-source';
 
 const NO_BUS = '-';
 
@@ -43,7 +45,7 @@ function toSpan(first: string | null, last: string | null): Hours[DayType] {
 }
 
 /** Fails with `unreadable`. */
-export function parseRoutesPage(body: unknown): Result<RoutePage> {
+export function parseRoutesPage(body: unknown): Result<Page<RouteRow>> {
   const reply = routesReply.safeParse(body);
   if (!reply.success) return failure('unreadable');
   const rows = validRows(routeRow, reply.data.value).map((row) => ({
@@ -59,9 +61,13 @@ export function parseRoutesPage(body: unknown): Result<RoutePage> {
       sunday_holiday: toSpan(row.SUN_FirstBus, row.SUN_LastBus),
     },
   }));
-  const rowCount = reply.data.value.length;
-  // A page with no good row among many is a changed format, not a bad row.
-  return rowCount > 1 && rows.length === 0
-    ? failure('unreadable')
-    : success({ rows, rowCount });
+  return success({ rows, rowCount: reply.data.value.length });
 }
+
+/** The real source: LTA DataMall. */
+export const createLtaRouteSource = (get: LtaClient): RouteSource => ({
+  async getRoutes({ skip }) {
+    const body = await get(`/BusRoutes?$skip=${skip}`);
+    return body.ok ? parseRoutesPage(body.value) : body;
+  },
+});

@@ -17,8 +17,7 @@ export type PackedRoute = [
 // tenths of a kilometre, and the first and last bus for each type of day.
 const CODE_LENGTH = 5;
 const NUMBER_LENGTH = 2;
-export const CALL_LENGTH =
-  CODE_LENGTH + NUMBER_LENGTH * (1 + 2 * DAY_TYPES.length);
+const CALL_LENGTH = CODE_LENGTH + NUMBER_LENGTH * (1 + 2 * DAY_TYPES.length);
 
 // The digits run from "0" to "Z", none of which JSON escapes.
 const ZERO = 48;
@@ -40,7 +39,7 @@ const packCall = ({ stopCode, km, hours }: RouteRow): string =>
   packNumber(km === null ? UNKNOWN : Math.min(Math.round(km * 10), UNKNOWN)) +
   DAY_TYPES.map((type) => packSpan(hours[type])).join('');
 
-/** Gathers rows, in any order, into routes. A row sent twice counts once. */
+/** Gathers rows, in any order, into routes. */
 export function* packRoutes(rows: readonly RouteRow[]): Work<PackedRoute[]> {
   const groups = new Map<string, { first: RouteRow; rows: RouteRow[] }>();
   yield* eachInSteps(rows, (row) => {
@@ -54,7 +53,6 @@ export function* packRoutes(rows: readonly RouteRow[]): Work<PackedRoute[]> {
   for (const { first, rows: calls } of groups.values()) {
     const text = calls
       .sort((a, b) => a.sequence - b.sequence)
-      .filter((row, index) => row.sequence !== calls[index - 1]?.sequence)
       .map(packCall)
       .join('');
     routes.push([first.serviceNo, first.operator, first.direction, text]);
@@ -68,8 +66,17 @@ function numberAt(calls: string, position: number, field: number): number {
   return (calls.charCodeAt(at) - ZERO) * BASE + calls.charCodeAt(at + 1) - ZERO;
 }
 
-export const callCountOf = (calls: string): number =>
+export const callCountOf = ([, , , calls]: PackedRoute): number =>
   calls.length / CALL_LENGTH;
+
+export const isPackedRoute = (value: unknown): value is PackedRoute =>
+  Array.isArray(value) &&
+  typeof value[0] === 'string' &&
+  typeof value[1] === 'string' &&
+  typeof value[2] === 'number' &&
+  typeof value[3] === 'string' &&
+  value[3].length % CALL_LENGTH === 0 &&
+  /^[0-Z]+$/.test(value[3]);
 
 export function unpackStopCodes(calls: string): string[] {
   const codes: string[] = [];

@@ -1,3 +1,4 @@
+import type { Page } from '@/core/paged-list/definition';
 import type { Result } from '@/core/result';
 import type { Hours } from '@/features/bus/domain/service-hours';
 
@@ -14,13 +15,7 @@ export interface RouteRow {
   hours: Hours;
 }
 
-export interface RoutePage {
-  rows: RouteRow[];
-  /** The rows received, bad ones too, which is what paging goes by. */
-  rowCount: number;
-}
-
 /** Where the routes come from. An empty page is the end of the list. */
 export interface RouteSource {
-  getRoutes(page: { skip: number }): Promise<Result<RoutePage>>;
+  getRoutes(page: { skip: number }): Promise<Result<Page<RouteRow>>>;
 }

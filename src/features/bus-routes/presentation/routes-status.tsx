@@ -16,7 +16,8 @@ export function RoutesStatus(): ReactElement {
   const isOnline = useIsOnline();
   const text = strings.routes;
 
-  if (!isOnline && state.status !== 'opening') {
+  const isOpening = state.status === 'loading' && !state.isDownloading;
+  if (!isOnline && !isOpening) {
     return <Message title={text.offline} detail={text.page.offlineDetail} />;
   }
   if (state.status === 'failed') {

@@ -1,4 +1,6 @@
+import type { StoreApi } from 'zustand/vanilla';
 import type { Coordinates } from '@/core/geo';
+import type { FailureCause } from '@/core/result';
 import type { BusStop } from './bus-stop';
 import type { Hours } from './service-hours';
 
@@ -58,4 +60,18 @@ export interface RouteGuide {
   routesOf(serviceNo: string): readonly Route[];
   /** Stretches of road with an end within some metres of a point. */
   roadsNear(centre: Coordinates, metres: number): RoadSegment[];
+}
+
+/** Once `ready` it stays so: a refresh happens out of sight. */
+export type RoutesState =
+  /** Unless `isDownloading`, they may yet be found on the phone. */
+  | { status: 'loading'; isDownloading: boolean }
+  | { status: 'failed'; cause: FailureCause }
+  | { status: 'ready'; guide: RouteGuide };
+
+export interface RouteServices {
+  store: StoreApi<RoutesState>;
+  /** Starts loading once launch is over. Later calls do nothing. */
+  open(): void;
+  retry(): void;
 }

@@ -1,21 +1,13 @@
 import { useEffect } from 'react';
 import { useStore, type StoreApi } from 'zustand';
-import type { FailureCause } from '@/core/result';
 import { createServiceContext } from '@/core/service-context';
-import type { RouteGuide } from '../domain/route-guide';
+import type {
+  RouteGuide,
+  RouteServices,
+  RoutesState,
+} from '../domain/route-guide';
 
-/** Once `ready` it stays so: a refresh happens out of sight. */
-export type RoutesState =
-  | { status: 'loading' }
-  | { status: 'failed'; cause: FailureCause }
-  | { status: 'ready'; guide: RouteGuide };
-
-export interface RouteServices {
-  store: StoreApi<RoutesState>;
-  /** Starts loading once launch is over. Later calls do nothing. */
-  open(): void;
-  retry(): void;
-}
+export type { RouteServices };
 
 export const [RoutesContext, useRoutes] =
   createServiceContext<RouteServices>('Routes');
