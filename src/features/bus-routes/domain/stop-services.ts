@@ -46,14 +46,14 @@ export function shortestRides(
 
   return boardings.flatMap(({ service, route: { stopCodes }, positions }) => {
     let shortest: Ride | undefined;
-    for (const position of positions) {
+    for (const [visit, position] of positions.entries()) {
       for (let at = position + 1; at < stopCodes.length; at++) {
         // Back at the same stop: a later call here has the shorter rides.
         if (stopCodes[at] === stopCodes[position]) break;
         const to = targetsByCode.get(stopCodes[at] ?? '');
         const stopCount = at - position;
         if (to && stopCount < (shortest?.stopCount ?? Infinity)) {
-          shortest = { service, to, stopCount };
+          shortest = { service, to, stopCount, isSecondVisit: visit > 0 };
         }
       }
     }

@@ -28,6 +28,8 @@ export interface Ride {
   to: BusStop;
   /** 1 is the next stop. */
   stopCount: number;
+  /** It starts at a loop's second call at the stop. */
+  isSecondVisit: boolean;
 }
 
 /** One service in one direction, from its first stop. */
