@@ -4,7 +4,8 @@ import * as z from 'zod/mini';
 import type { Page } from '@/core/paged-list/definition';
 import { failure, success, type Result } from '@/core/result';
 import { serviceMinute, type DayType } from '@/core/service-day';
-import { orNull, validRows } from '@/core/validation';
+import { eachInSteps, runAtOnce, runInSlices, type Work } from '@/core/slices';
+import { orNull } from '@/core/validation';
 import type { LtaClient } from '@/features/bus/data/lta-client';
 import { STOP_CODE } from '@/features/bus/domain/bus-stop';
 import type { Hours } from '@/features/bus/domain/service-hours';
@@ -44,30 +45,40 @@ function toSpan(first: string | null, last: string | null): Hours[DayType] {
   return span.first <= span.last ? span : 'unknown';
 }
 
-/** Fails with `unreadable`. */
-export function parseRoutesPage(body: unknown): Result<Page<RouteRow>> {
+const toRouteRow = (row: z.infer<typeof routeRow>): RouteRow => ({
+  serviceNo: row.ServiceNo,
+  operator: row.Operator ?? '',
+  direction: row.Direction,
+  sequence: row.StopSequence,
+  stopCode: row.BusStopCode,
+  km: row.Distance,
+  hours: {
+    weekday: toSpan(row.WD_FirstBus, row.WD_LastBus),
+    saturday: toSpan(row.SAT_FirstBus, row.SAT_LastBus),
+    sunday_holiday: toSpan(row.SUN_FirstBus, row.SUN_LastBus),
+  },
+});
+
+/** Checks a page in steps, as a whole one takes over a frame. Fails with `unreadable`. */
+export function* checkRoutesPage(body: unknown): Work<Result<Page<RouteRow>>> {
   const reply = routesReply.safeParse(body);
   if (!reply.success) return failure('unreadable');
-  const rows = validRows(routeRow, reply.data.value).map((row) => ({
-    serviceNo: row.ServiceNo,
-    operator: row.Operator ?? '',
-    direction: row.Direction,
-    sequence: row.StopSequence,
-    stopCode: row.BusStopCode,
-    km: row.Distance,
-    hours: {
-      weekday: toSpan(row.WD_FirstBus, row.WD_LastBus),
-      saturday: toSpan(row.SAT_FirstBus, row.SAT_LastBus),
-      sunday_holiday: toSpan(row.SUN_FirstBus, row.SUN_LastBus),
-    },
-  }));
+  const rows: RouteRow[] = [];
+  yield* eachInSteps(reply.data.value, (sent) => {
+    const row = routeRow.safeParse(sent);
+    if (row.success) rows.push(toRouteRow(row.data));
+  });
   return success({ rows, rowCount: reply.data.value.length });
 }
+
+/** The same without a pause, for scripts and tests. */
+export const parseRoutesPage = (body: unknown): Result<Page<RouteRow>> =>
+  runAtOnce(checkRoutesPage(body));
 
 /** The real source: LTA DataMall. */
 export const createLtaRouteSource = (get: LtaClient): RouteSource => ({
   async getRoutes({ skip }) {
     const body = await get(`/BusRoutes?$skip=${skip}`);
-    return body.ok ? parseRoutesPage(body.value) : body;
+    return body.ok ? runInSlices(checkRoutesPage(body.value)) : body;
   },
 });
