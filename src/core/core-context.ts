@@ -5,7 +5,9 @@ import { useStoreWithEqualityFn } from 'zustand/traditional';
 import type { Clock } from './clock';
 import type { DeviceStatusStore } from './device-status';
 import type { FirstTimes } from './first-times';
+import type { TabPath } from './last-tab';
 import type { Notices } from './notices';
+import type { Preference } from './preference';
 import { createServiceContext } from './service-context';
 import type { SheetControl } from './ui/sheet/control';
 
@@ -14,6 +16,7 @@ export interface CoreServices {
   device: DeviceStatusStore;
   notices: Notices;
   firstTimes: FirstTimes;
+  lastTab: Preference<TabPath>;
   SampleControls: ComponentType<{ control: SheetControl }>;
 }
 

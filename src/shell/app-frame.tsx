@@ -9,6 +9,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReportFirstTimes } from '@/core/core-context';
+import { asTabPath } from '@/core/last-tab';
 import {
   COLUMN_WIDTH,
   themedStyles,
@@ -18,7 +19,6 @@ import {
 import { NoticeHost } from '@/core/ui/notice-host';
 import { SheetHost } from '@/core/ui/sheet/sheet-host';
 import { TapShield } from '@/core/ui/tap-shield';
-import { asTabPath } from './last-tab';
 
 const NO_HEADER = { headerShown: false };
 

@@ -5,8 +5,8 @@ import { createStore } from 'zustand/vanilla';
 import { createClock } from '@/core/clock';
 import type { CoreServices } from '@/core/core-context';
 import { createFirstTimes } from '@/core/first-times';
+import { createLastTab } from '@/core/last-tab';
 import { createNotices } from '@/core/notices';
-import type { Preference } from '@/core/preference';
 import { createStorage } from '@/core/storage';
 import type { AdBanner } from '@/features/ads/ad-banner';
 import { createLocalAdBanner } from '@/features/ads/local-ad-banner';
@@ -19,7 +19,6 @@ import { createLocalPushChannel } from '@/features/push/local-push-channel';
 import type { RailServices } from '@/features/rail/presentation/rail-context';
 import type { SavedList } from '@/features/saved/domain/saved-list';
 import type { SearchServices } from '@/features/search/presentation/search-context';
-import { createLastTab, type TabPath } from './last-tab';
 import { SampleControlsSheet } from './sample-controls-sheet';
 import { createBusServices } from './services/bus';
 import { createRouteServices } from './services/bus-routes';
@@ -40,7 +39,6 @@ export interface App {
   saved: SavedList;
   search: SearchServices;
   ads: AdBanner;
-  lastTab: Preference<TabPath>;
   /**
    * Erases what is stored, after which this app stores nothing and must be
    * replaced. Gives whether all of it went.
@@ -79,6 +77,7 @@ export function createApp(): App {
   return {
     core: {
       ...core,
+      lastTab,
       SampleControls: ({ control }) => (
         <SampleControlsSheet
           control={control}
@@ -96,7 +95,6 @@ export function createApp(): App {
     saved,
     search: createSearchServices(foundation, bus),
     ads,
-    lastTab,
     async erase() {
       // Erasing must not switch tile requests back on.
       const { onlineMap } = nearby;

@@ -9,13 +9,12 @@ import { stopsOnScreen } from './stops-on-screen';
  * releases all the work that can wait.
  */
 export async function launch(app: App, link: string): Promise<string> {
-  await Promise.all([app.lastTab.loaded, app.saved.load()]);
-  const path = screenNamedBy(link) ?? app.lastTab.store.getState().value ?? '/';
+  const { lastTab, firstTimes } = app.core;
+  await Promise.all([lastTab.loaded, app.saved.load()]);
+  const path = screenNamedBy(link) ?? lastTab.store.getState().value ?? '/';
 
   void stopsOnScreen(app, path).then((codes) =>
-    codes.length > 0
-      ? app.bus.arrivals.prefetch(codes)
-      : app.core.firstTimes.report(),
+    codes.length > 0 ? app.bus.arrivals.prefetch(codes) : firstTimes.report(),
   );
   // Saved remembers its stops' names, so there the list can wait too.
   if (path !== '/saved') void app.bus.directory.open();

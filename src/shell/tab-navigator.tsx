@@ -1,8 +1,8 @@
 import { usePathname } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useEffect, type ReactElement } from 'react';
-import { asTabPath } from './last-tab';
-import { useApp } from './running-app';
+import { useCore } from '@/core/core-context';
+import { asTabPath } from '@/core/last-tab';
 import { TabBar } from './tab-bar';
 
 const NO_HEADER = { headerShown: false };
@@ -25,7 +25,7 @@ export function TabNavigator(): ReactElement {
 
 /** Stores the tab in view, for the next launch to open on. */
 function RememberTab(): null {
-  const { lastTab } = useApp();
+  const { lastTab } = useCore();
   const tab = asTabPath(usePathname());
   useEffect(() => {
     if (tab) void lastTab.update(() => tab);

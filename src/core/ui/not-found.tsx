@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { goBack, goHome } from '../links';
+import { goHome } from '../links';
 import { strings } from '../strings';
 import { Button } from './button';
 import { Message } from './message';
@@ -11,7 +11,7 @@ import { TitleSlab } from './title-slab';
 export function NotFound({ message }: { message: string }): ReactElement {
   return (
     <Screen>
-      <TitleSlab title={strings.notFound.title} onBack={goBack} />
+      <TitleSlab title={strings.notFound.title} hasBack />
       <ScrollPage>
         <Message title={message} detail={strings.notFound.detail}>
           <Button label={strings.goHome} onPress={goHome} />

@@ -1,15 +1,14 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { strings } from '../strings';
 import { radius, space, themedStyles } from '../theme/theme';
-import { IconButton } from './icon-button';
+import { BackButton } from './back-button';
 import { Row } from './row';
 import { Text } from './text';
 
 interface TitleSlabProps {
   title: string;
   subtitle?: string;
+  hasBack?: boolean;
   onBack?(): void;
   children?: ReactNode;
 }
@@ -18,15 +17,14 @@ interface TitleSlabProps {
 export function TitleSlab({
   title,
   subtitle,
+  hasBack,
   onBack,
   children,
 }: TitleSlabProps): ReactElement {
   const styles = useStyles();
   return (
     <Row gap={space.xs} style={styles.slab}>
-      {onBack && (
-        <IconButton glyph={ChevronLeft} label={strings.back} onPress={onBack} />
-      )}
+      {(hasBack || onBack) && <BackButton />}
       <View style={styles.titles}>
         <Text
           role="heading"

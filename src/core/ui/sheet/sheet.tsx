@@ -1,8 +1,8 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { SETTLE_MS } from '../tap-shield';
+import { useSystemBack } from '../use-system-back';
 import { useCover } from './sheet-host';
 import { SheetPanel, type SheetPanelProps } from './sheet-panel';
 
@@ -38,14 +38,10 @@ function ShownSheet({ waitsForReturn, ...panel }: SheetProps): ReactElement {
     return () => clearTimeout(timer);
   }, [control]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isInView) return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      control.close();
-      return true;
-    });
-    return () => back.remove();
-  }, [isInView, control]);
+  useSystemBack(() => {
+    control.close();
+    return true;
+  }, isInView);
 
   return (
     <Portal>

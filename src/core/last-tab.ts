@@ -1,5 +1,5 @@
-import { createPreference, type Preference } from '@/core/preference';
-import type { Storage } from '@/core/storage';
+import { createPreference, type Preference } from './preference';
+import type { Storage } from './storage';
 
 const TAB_PATHS = ['/', '/search', '/saved', '/alerts'] as const;
 
