@@ -36,7 +36,9 @@ export function* buildGuide(
   const boardings = kept((code: string) => boardingsAt(network, code));
   const heading = kept((code: string) => headingAt(network, code));
   const across = kept((code: string) => stopAcross(network, heading, code));
-  const places = kept((code: string) => placesAhead(network, code));
+  const places = kept((code: string) =>
+    placesAhead(network, code, heading(code) !== null),
+  );
   const road = kept((stop: BusStop) => roadFrom(network, heading, stop));
 
   return {

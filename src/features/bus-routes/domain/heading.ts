@@ -25,7 +25,7 @@ export const angleBetween = (a: number, b: number): number =>
   180 - Math.abs(180 - Math.abs(a - b));
 
 /** Most of the calls here start or end a route, so buses leave every way. */
-export function isInterchange(network: Network, code: string): boolean {
+function isInterchange(network: Network, code: string): boolean {
   const calls = network.callsAt(code);
   return calls.filter(isTerminus).length > calls.length / 2;
 }

@@ -8,6 +8,10 @@ const OTHER_STATION = /\b(Fire|Police|Sub|Svc|Caltex|Railway|Pumping) Stn$/;
 const placesIn = ({ description }: BusStop): string[] =>
   description.split('/').map((part) => part.trim().replace(SIDE_OR_EXIT, ''));
 
+/** What a stop is named for, whichever side of it the stop is on. */
+export const placeAt = (stop: BusStop): string =>
+  placesIn(stop)[0] ?? stop.description;
+
 /** The station, interchange or the like that a stop is named for, if any. */
 export const landmarkAt = (stop: BusStop): string | null =>
   placesIn(stop).find(

@@ -1,20 +1,23 @@
 import { distanceBetween } from '@/core/geo';
 import type { BusStop } from '@/features/bus/domain/bus-stop';
-import { isInterchange } from './heading';
-import { landmarkAt, placeKey } from './landmarks';
+import { landmarkAt, placeAt, placeKey } from './landmarks';
 import { isBoarding, type Call, type Network } from './network';
 
-/** How far along a route a place still counts as soon ahead. */
+/** How many stops along a route a place still counts as soon ahead. */
 const STOPS_AHEAD = 25;
+const PLAIN_STOPS_AHEAD = 3;
 
-/** A place nearer than this is where the rider already is. */
+/** A landmark nearer than this is where the rider already is. */
 const HERE_METRES = 250;
 
-/** A place this many stops ahead scores half of one at the next stop. */
+/** A place this many stops ahead scores half of one that is right here. */
 const HALVING_STOPS = 8;
 
-/** A road's name says less than a station's, so it is the fall-back. */
-const ROAD_WEIGHT = 0.2;
+/** How much each kind of name tells a rider. */
+const WEIGHTS = { landmark: 1, routeEnd: 0.5, road: 0.2, plainStop: 0.02 };
+
+/** A place that fewer of a stop's buses reach is never named. */
+const LEAST_SHARE = 1 / 3;
 
 export interface Place {
   name: string;
@@ -24,8 +27,7 @@ export interface Place {
 
 interface Sighting {
   name: string;
-  weight: number;
-  stopCount: number;
+  score: number;
 }
 
 /** The places that one bus reaches from a stop, each at its first sighting. */
@@ -33,37 +35,51 @@ function sightings(from: BusStop, { route, position }: Call): Sighting[] {
   const last = route.stopCodes.length - 1;
   // A loop on its way out is heading for its turn, not for the way home.
   const end = route.turn !== null && position < route.turn ? route.turn : last;
-  const found = new Map<string, Sighting>();
+  const scores = new Map<string, number>();
+
+  function see(name: string | null, weight: number, at: number): void {
+    const score = weight / (1 + (at - position) / HALVING_STOPS);
+    if (name && score > (scores.get(name) ?? 0)) scores.set(name, score);
+  }
 
   for (let at = position + 1; at <= end; at++) {
     const stop = route.stopAt(at);
-    const stopCount = at - position;
-    if (!stop || (stopCount > STOPS_AHEAD && at < end)) continue;
-    const see = (name: string | null, weight: number): void => {
-      if (name && !found.has(name))
-        found.set(name, { name, weight, stopCount });
-    };
-    if (at === end || distanceBetween(from, stop) > HERE_METRES) {
-      see(landmarkAt(stop) ?? (at === last ? stop.description : null), 1);
+    if (!stop || (at > position + STOPS_AHEAD && at < end)) continue;
+    const landmark = landmarkAt(stop);
+    if (landmark && (at === end || distanceBetween(from, stop) > HERE_METRES)) {
+      see(landmark, WEIGHTS.landmark, at);
     }
-    if (at === route.turn) see(route.loopVia, 1 / 2);
-    see(stop.roadName, ROAD_WEIGHT);
+    if (at === last) see(placeAt(stop), WEIGHTS.routeEnd, at);
+    if (at === route.turn) see(route.loopVia, WEIGHTS.routeEnd, at);
+    see(stop.roadName, WEIGHTS.road, at);
+    if (at === end || at <= position + PLAIN_STOPS_AHEAD) {
+      see(placeAt(stop), WEIGHTS.plainStop, at);
+    }
   }
-  return [...found.values()];
+  return [...scores]
+    .map(([name, score]) => ({ name, score }))
+    .sort((a, b) => b.score - a.score);
 }
 
-/** The places ahead of a stop, best first: well known, soon, and on most buses. */
-export function placesAhead(network: Network, code: string): Place[] {
+/**
+ * The places ahead of a stop, best first: well known, soon, and on most buses.
+ * Where buses leave in several ways, only a place that all of them reach will do.
+ */
+export function placesAhead(
+  network: Network,
+  code: string,
+  hasHeading: boolean,
+): Place[] {
   const stop = network.stops.get(code);
   if (!stop) return [];
   const calls = network.callsAt(code).filter(isBoarding);
-  const here = [stop.roadName, landmarkAt(stop) ?? stop.description].map(
+  const here = [stop.roadName, placeAt(stop), landmarkAt(stop) ?? ''].map(
     placeKey,
   );
 
   const places = new Map<string, Place & { buses: Set<Call> }>();
   for (const call of calls) {
-    for (const { name, weight, stopCount } of sightings(stop, call)) {
+    for (const { name, score } of sightings(stop, call)) {
       const key = placeKey(name);
       const place = places.get(key) ?? {
         name,
@@ -73,20 +89,18 @@ export function placesAhead(network: Network, code: string): Place[] {
       };
       if (here.includes(key) || place.buses.has(call)) continue;
       place.buses.add(call);
-      place.score += weight / (1 + stopCount / HALVING_STOPS);
+      place.score += score / calls.length;
       places.set(key, place);
     }
   }
 
-  // From an interchange buses leave every way, so only a shared place will do.
-  const least = isInterchange(network, code) ? calls.length : calls.length / 3;
   return [...places.values()]
-    .filter(({ buses }) => buses.size >= least)
-    .map(({ name, key, score, buses }) => ({
-      name,
-      key,
-      score: (score / calls.length) * (buses.size / calls.length),
-    }))
+    .flatMap(({ name, key, score, buses }) => {
+      const share = buses.size / calls.length;
+      return share >= (hasHeading ? LEAST_SHARE : 1)
+        ? { name, key, score: score * share }
+        : [];
+    })
     .sort((a, b) => b.score - a.score);
 }
 
@@ -96,10 +110,9 @@ export function placesAhead(network: Network, code: string): Place[] {
  */
 export function tellingPlace(
   places: readonly Place[],
-  placesAcross: readonly Place[],
+  [rival]: readonly Place[],
 ): string | null {
-  const [rival] = placesAcross;
-  const isRivals = ({ key, score }: Place, rank: number): boolean =>
+  const isTaken = ({ key, score }: Place, rank: number): boolean =>
     key === rival?.key && (rank > 0 || score <= rival.score);
-  return places.find((place, rank) => !isRivals(place, rank))?.name ?? null;
+  return places.find((place, rank) => !isTaken(place, rank))?.name ?? null;
 }
