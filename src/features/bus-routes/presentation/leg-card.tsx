@@ -110,7 +110,7 @@ function describeSpan(span: TodaysHours['span']): string {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs },
+  card: { gap: space.xs, paddingVertical: space.s },
   heading: { justifyContent: 'space-between' },
   title: { marginRight: space.s },
 });

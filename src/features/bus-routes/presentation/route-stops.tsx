@@ -116,7 +116,7 @@ function RouteStop({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.xs },
+  header: { gap: space.xs, paddingBottom: space.xs },
   fold: { alignSelf: 'flex-start', justifyContent: 'center' },
   names: { flex: 1 },
 });
