@@ -10,11 +10,22 @@ export interface BoardRow {
 
 /** The rows whose number starts with the query, which may begin with "bus". */
 export function rowsByNumber(rows: ServiceRow[], query: string): BoardRow[] {
-  const digits = query.toLowerCase().replace(/^bus\b|\s/g, '');
+  const start = query.toLowerCase().replace(/^bus\b|\s/g, '');
   return rows
-    .filter((row) => row.serviceNo.toLowerCase().startsWith(digits))
+    .filter((row) => row.serviceNo.toLowerCase().startsWith(start))
     .map((row) => ({ row }));
 }
+
+/** Where a loop calls twice, each call's buses go on to different stops. */
+const withBusesFor = (ride: Ride, row: ServiceRow): ServiceRow =>
+  ride.service.hours.length > 1
+    ? {
+        ...row,
+        nextBuses: row.nextBuses.filter(
+          (bus) => bus.isSecondVisit === ride.isSecondVisit,
+        ),
+      }
+    : row;
 
 /** The rows that have a ride, or whose destination has the query in its name. */
 export function rowsByPlace(
@@ -26,7 +37,7 @@ export function rowsByPlace(
   const wanted = ` ${collapseSpaces(query).toLowerCase()}`;
   return rows.flatMap((row): BoardRow[] => {
     const ride = rides.find(({ service }) => service === row.timetabled);
-    if (ride) return [{ row, ride }];
+    if (ride) return [{ row: withBusesFor(ride, row), ride }];
     const name = ` ${destinationName(row) ?? ''}`.toLowerCase();
     return name.includes(wanted) ? [{ row }] : [];
   });
