@@ -1,5 +1,9 @@
 import { within } from 'expo-router/testing-library';
-import { numberedServices, wireBus, wireService } from '../scripts/fake-feed/wire';
+import {
+  numberedServices,
+  wireBus,
+  wireService,
+} from '../scripts/fake-feed/wire';
 import { palettes } from '../src/core/theme/palettes';
 import * as serviceRows from '../src/features/bus/domain/service-rows';
 import {
