@@ -65,12 +65,11 @@ export function ServiceLine({
     strings.bus.operator(row.operator),
   );
 
-  const drawRemark = (style: TextStyle, lines?: number): ReactElement | null =>
+  const drawRemark = (style: TextStyle): ReactElement | null =>
     remark && (
       <Text
         size="caption"
         color={remark.isWarning ? 'amber' : 'secondary'}
-        numberOfLines={lines}
         style={style}
       >
         {remark.text}
@@ -80,7 +79,7 @@ export function ServiceLine({
   const remarkFitsBeside =
     buses.length === 0 || (buses.length === 1 && !isStacked);
   const isRemarkBelow = remark !== null && !remarkFitsBeside;
-  // Lines are limited so that the row keeps its height when routes load.
+  // The destination's lines are limited so that the row keeps its height when routes load.
   const lines = isStacked ? undefined : isRemarkBelow ? 1 : 2;
 
   const content = (
@@ -107,7 +106,7 @@ export function ServiceLine({
             {ride ?? destination?.name}
           </Text>
         )}
-        {isRemarkBelow && drawRemark(styles.line, lines)}
+        {isRemarkBelow && drawRemark(styles.line)}
       </View>
       {buses.length === 0 ? (
         drawRemark({ width: total(layout.columns) })

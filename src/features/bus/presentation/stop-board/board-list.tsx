@@ -4,12 +4,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {
-  RefreshControl,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import { openBusRoute } from '@/core/links';
 import { strings } from '@/core/strings';
 import { space } from '@/core/theme/theme';
@@ -20,16 +15,14 @@ import { Shimmer } from '@/core/ui/shimmer';
 import type { PullToRefresh } from '@/core/ui/use-pull-to-refresh';
 import { destinationCodeOf, type ServiceRow } from '../../domain/service-rows';
 import { LtaCredit } from '../lta-credit';
-import { ROW_HEIGHT, useRowLayout } from '../service-row/row-layout';
+import { useRowLayout } from '../service-row/row-layout';
 import { ServiceLine } from '../service-row/service-line';
 import type { StopRows } from '../use-service-rows';
 import { FilterField } from './filter-field';
 import { FilterNote } from './filter-note';
 import { SideLine } from './side-line';
 import { useBoardFilter, type FindStops } from './use-board-filter';
-
-/** The height of all that is above and below the rows, the banner aside. */
-const CHROME_HEIGHT = 200;
+import { useDrawnCount } from './use-drawn-count';
 
 /**
  * What is first in view stays put when a service above it comes or goes. At the
@@ -60,13 +53,7 @@ export function BoardList({
   const query = useDeferredValue(typed.trim());
   const filtered = useBoardFilter(code, arrivals.rows, query, findStops);
   const layout = useRowLayout('page');
-
-  // The rows in view are drawn at once, and the rest without blocking a frame.
-  const { height } = useWindowDimensions();
-  const screenful = Math.ceil((height - CHROME_HEIGHT) / ROW_HEIGHT);
-  const isLong = filtered.rows.length > screenful;
-  const hasAllRows = useDeferredValue(isLong, false) || !isLong;
-  const rows = hasAllRows ? filtered.rows : filtered.rows.slice(0, screenful);
+  const drawnCount = useDrawnCount(filtered.rows.length);
 
   const openRoute = (row: ServiceRow): void =>
     openBusRoute(
@@ -100,7 +87,7 @@ export function BoardList({
           </View>
         )}
       </View>
-      {rows.map(({ row, ride }) => (
+      {filtered.rows.slice(0, drawnCount).map(({ row, ride }) => (
         <ServiceLine
           key={row.key}
           row={row}
@@ -114,7 +101,7 @@ export function BoardList({
           onPress={openRoute}
         />
       ))}
-      {hasAllRows && (
+      {drawnCount >= filtered.rows.length && (
         <View style={pageStyles.footer}>
           {arrivals.isLoading ? (
             <Shimmer label={strings.bus.loadingTimes} />

@@ -1,0 +1,16 @@
+import { startTransition, useEffect, useState } from 'react';
+
+const FIRST_ROWS = 5;
+
+/**
+ * How many of a list's rows to draw. The first few come at once, and the rest
+ * in growing batches that block no frame, while the screen slides in.
+ */
+export function useDrawnCount(rowCount: number): number {
+  const [count, setCount] = useState(FIRST_ROWS);
+  useEffect(() => {
+    // The second batch, 12 rows, fills a tall phone.
+    if (count < rowCount) startTransition(() => setCount(2 * count + 2));
+  }, [count, rowCount]);
+  return count;
+}
