@@ -2,6 +2,11 @@
 
 export const BUGIS = { latitude: 1.29821, longitude: 103.85549, accuracy: 10 };
 
+export const northOfBugis = (metres) => ({
+  ...BUGIS,
+  latitude: BUGIS.latitude + metres / 111_195,
+});
+
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 
 const newPhone = () => ({

@@ -1,4 +1,4 @@
-import { deviceLocation } from '@/features/nearby/data/device-location';
+import { createDeviceLocation } from '@/features/nearby/data/device-location';
 import { createOnlineMapPreference } from '@/features/nearby/data/online-map-preference';
 import { createLocator } from '@/features/nearby/domain/locator';
 import type { NearbyServices } from '@/features/nearby/presentation/nearby-context';
@@ -10,7 +10,7 @@ export const createNearbyServices = ({
   device,
   clock,
 }: Foundation): NearbyServices => ({
-  locator: createLocator(deviceLocation, device, clock),
+  locator: createLocator(createDeviceLocation(), device, clock),
   onlineMap: createOnlineMapPreference(storage),
   mapTilesUrl: settings.mapTilesUrl,
 });

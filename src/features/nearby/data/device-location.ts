@@ -39,11 +39,7 @@ const nothing = (): null => null;
 const whyNoFix = (error: { code?: unknown }): 'unsupported' | null =>
   error.code === 'ERR_LOCATION_REQUEST_REJECTED' ? 'unsupported' : null;
 
-// Expo on Android takes a dismissed dialog for "never ask again" until the app
-// asks once more, so only the answer to a request of this run is believed.
-let hasAsked = false;
-
-async function findObstacle(): Promise<LocationObstacle | null> {
+async function findObstacle(hasAsked: boolean): Promise<LocationObstacle | null> {
   const [isSwitchedOn, permission] = await Promise.all([
     hasServicesEnabledAsync(),
     getForegroundPermissionsAsync(),
@@ -59,8 +55,13 @@ async function findObstacle(): Promise<LocationObstacle | null> {
 }
 
 /** The position, from expo-location, in the foreground only. */
-export const deviceLocation: LocationSource = {
-  findObstacle: () => findObstacle().catch(() => 'switched-off'),
+export function createDeviceLocation(): LocationSource {
+// Expo on Android takes a dismissed dialog for "never ask again" until the app
+// asks once more, so only the answer to a request of this run is believed.
+let hasAsked = false;
+
+return {
+  findObstacle: () => findObstacle(hasAsked).catch(() => 'switched-off'),
   async requestPermission() {
     await requestForegroundPermissionsAsync().catch(nothing);
     hasAsked = true;
@@ -86,3 +87,4 @@ export const deviceLocation: LocationSource = {
     signal.addEventListener('abort', () => focus.remove());
   },
 };
+}
