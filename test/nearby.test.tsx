@@ -25,9 +25,9 @@ const says = (text) => expect(screen.getAllByText(text)[0]).toBeVisible();
 
 test('it asks only for cards in view, and not from a hidden tab or the background', async () => {
   await launch();
-  // The test's list is 600 pt high and its cards 100, so the seventh touches it.
-  const inView = idsOf('stop-card-').slice(0, 7);
-  expect(inView).toHaveLength(7);
+  // The test's list is 600 pt high and its cards 100, so six are in view.
+  const inView = idsOf('stop-card-').slice(0, 6);
+  expect(inView).toHaveLength(6);
   expect(feed.askedStops()).toEqual(inView);
 
   await tapTab('Alerts');
@@ -49,7 +49,9 @@ test('a saved stop shows its star, label and picks, and keeps its place', async 
       .getAllByTestId('arrival-chip')
       .map((chip) => labelOf(chip).match(/^Bus (\w+)/)[1]);
 
-  expect(first).toHaveTextContent(/^1Bugis Cube0 m01039 · Nth Bridge Rd.*\+2$/s);
+  expect(first).toHaveTextContent(
+    /^1Bugis Cube0 m01039 · Nth Bridge Rd.*\+2$/s,
+  );
   expect(busesOn(first)).toEqual(['1', '2', '3']);
   expect(within(first).queryByLabelText('Saved')).toBeNull();
 

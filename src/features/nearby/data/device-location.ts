@@ -39,7 +39,9 @@ const nothing = (): null => null;
 const whyNoFix = (error: { code?: unknown }): 'unsupported' | null =>
   error.code === 'ERR_LOCATION_REQUEST_REJECTED' ? 'unsupported' : null;
 
-async function findObstacle(hasAsked: boolean): Promise<LocationObstacle | null> {
+async function findObstacle(
+  hasAsked: boolean,
+): Promise<LocationObstacle | null> {
   const [isSwitchedOn, permission] = await Promise.all([
     hasServicesEnabledAsync(),
     getForegroundPermissionsAsync(),
@@ -56,35 +58,35 @@ async function findObstacle(hasAsked: boolean): Promise<LocationObstacle | null>
 
 /** The position, from expo-location, in the foreground only. */
 export function createDeviceLocation(): LocationSource {
-// Expo on Android takes a dismissed dialog for "never ask again" until the app
-// asks once more, so only the answer to a request of this run is believed.
-let hasAsked = false;
+  // Expo on Android takes a dismissed dialog for "never ask again" until the app
+  // asks once more, so only the answer to a request of this run is believed.
+  let hasAsked = false;
 
-return {
-  findObstacle: () => findObstacle(hasAsked).catch(() => 'switched-off'),
-  async requestPermission() {
-    await requestForegroundPermissionsAsync().catch(nothing);
-    hasAsked = true;
-  },
-  recentFix: () =>
-    getLastKnownPositionAsync({ maxAge: RECENT_FIX_MS }).then(toFix, nothing),
-  newFix: () => getCurrentPositionAsync(options()).then(toFix, whyNoFix),
-  follow(onFix, signal) {
-    const onTrouble = (): void => onFix(null);
-    watchPositionAsync(
-      options(),
-      (location) => onFix(toFix(location)),
-      onTrouble,
-    ).then((watch) => {
-      if (signal.aborted) watch.remove();
-      else signal.addEventListener('abort', () => watch.remove());
-    }, onTrouble);
-  },
-  onSettingsSeen(listener, signal) {
-    // Android's Quick Settings take only the focus, and tell the watch nothing.
-    if (Platform.OS !== 'android') return;
-    const focus = AppState.addEventListener('focus', listener);
-    signal.addEventListener('abort', () => focus.remove());
-  },
-};
+  return {
+    findObstacle: () => findObstacle(hasAsked).catch(() => 'switched-off'),
+    async requestPermission() {
+      await requestForegroundPermissionsAsync().catch(nothing);
+      hasAsked = true;
+    },
+    recentFix: () =>
+      getLastKnownPositionAsync({ maxAge: RECENT_FIX_MS }).then(toFix, nothing),
+    newFix: () => getCurrentPositionAsync(options()).then(toFix, whyNoFix),
+    follow(onFix, signal) {
+      const onTrouble = (): void => onFix(null);
+      watchPositionAsync(
+        options(),
+        (location) => onFix(toFix(location)),
+        onTrouble,
+      ).then((watch) => {
+        if (signal.aborted) watch.remove();
+        else signal.addEventListener('abort', () => watch.remove());
+      }, onTrouble);
+    },
+    onSettingsSeen(listener, signal) {
+      // Android's Quick Settings take only the focus, and tell the watch nothing.
+      if (Platform.OS !== 'android') return;
+      const focus = AppState.addEventListener('focus', listener);
+      signal.addEventListener('abort', () => focus.remove());
+    },
+  };
 }

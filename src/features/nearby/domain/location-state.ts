@@ -22,10 +22,6 @@ export type LocationState =
 export const isApproximate = (fix: Fix): boolean =>
   fix.accuracy > APPROXIMATE_BEYOND_M;
 
-/** Whether no position is to be expected soon. */
-export const isBlocked = ({ status }: LocationState): boolean =>
-  status !== 'checking' && status !== 'locating' && status !== 'located';
-
 export const sortedBy = (fix: Fix): LocationState => ({
   status: 'located',
   fix,

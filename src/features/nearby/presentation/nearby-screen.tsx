@@ -2,7 +2,6 @@ import { useFocusEffect } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useReportFirstTimes } from '@/core/core-context';
 import { openSearch } from '@/core/links';
 import { strings } from '@/core/strings';
 import { Button } from '@/core/ui/button';
@@ -19,7 +18,7 @@ import { usePullToRefresh } from '@/core/ui/use-pull-to-refresh';
 import { useBus, useStops } from '@/features/bus/presentation/bus-context';
 import { DirectoryStatus } from '@/features/bus/presentation/directory-status';
 import { useWatchCards } from '@/features/bus/presentation/use-watch';
-import { isBlocked, sortedBy } from '../domain/location-state';
+import { sortedBy } from '../domain/location-state';
 import { nearestStops, type NearbyStop } from '../domain/nearest-stops';
 import { FixWarning } from './fix-warning';
 import { LocationCard } from './location-card';
@@ -59,7 +58,6 @@ export function NearbyScreen({
   const list = nearest?.list ?? [];
   const isEmpty = nearest?.list.length === 0;
   const viewability = useWatchCards(list.map(keyOf));
-  useReportFirstTimes(isEmpty || isBlocked(location));
 
   const pull = usePullToRefresh(() => {
     locator.refresh();

@@ -41,7 +41,7 @@ export function StopCard({ nearby, saved }: StopCardProps): ReactElement {
           isSaved={!!saved}
           hasPin={hasPin(nearby)}
         />
-        <Text size="headline" bold>
+        <Text size="headline" bold maxFontSizeMultiplier={1.6}>
           {dotted(saved?.label, stop.description)}
         </Text>
         {saved && (

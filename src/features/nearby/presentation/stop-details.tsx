@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { strings } from '@/core/strings';
 import { dotted } from '@/core/strings/format';
-import { themedStyles, useTextScale } from '@/core/theme/theme';
+import { fontSize } from '@/core/theme/fonts';
+import { MAX_TEXT_SCALE, useTextScale } from '@/core/theme/theme';
 import { Text } from '@/core/ui/text';
 import type { BusStop } from '@/features/bus/domain/bus-stop';
 import { useRouteGuide } from '@/features/bus/presentation/routes-context';
@@ -9,7 +11,8 @@ import { textWidth } from '../domain/text-width';
 
 /** With less room than this at the normal text size, "towards" takes its own line. */
 const ONE_LINE_WIDTH = 320;
-const CAPTION = { size: 13, lineHeight: 18 };
+/** One line is set smaller, within these sizes, before it is cut. */
+const FONT_SIZE = { usual: 13, least: 11 };
 const NO_BREAK_SPACE = '\u00A0';
 
 interface StopDetailsProps {
@@ -25,7 +28,6 @@ interface StopDetailsProps {
  * depends on them.
  */
 export function StopDetails({ stop, width }: StopDetailsProps): ReactElement {
-  const styles = useStyles();
   const textScale = useTextScale();
   const place = useRouteGuide()?.towards(stop.code);
   const address = dotted(stop.code, stop.roadName);
@@ -44,22 +46,18 @@ export function StopDetails({ stop, width }: StopDetailsProps): ReactElement {
     );
   }
   const line = dotted(address, towards);
-  const isLong = textWidth(line, CAPTION.size * textScale) > width;
+  const fitting = width / textWidth(line, textScale);
+  const size = Math.max(FONT_SIZE.least, Math.min(fitting, FONT_SIZE.usual));
   return (
     <Text
-      size={isLong ? 'small' : 'caption'}
+      size="caption"
       color="secondary"
       numberOfLines={1}
-      adjustsFontSizeToFit
-      style={[styles.lines, styles.oneLine]}
+      style={[styles.lines, { fontSize: fontSize(size, MAX_TEXT_SCALE) }]}
     >
       {line}
     </Text>
   );
 }
 
-const useStyles = themedStyles((_, textScale) => ({
-  lines: { marginBottom: 3 },
-  // A long line is set smaller, and must not make its card any shorter.
-  oneLine: { minHeight: CAPTION.lineHeight * textScale },
-}));
+const styles = StyleSheet.create({ lines: { marginBottom: 3 } });

@@ -3,7 +3,7 @@ import { distance, type Disc, type PlacedPin } from './pins';
 import type { Point, Size } from './viewport';
 
 /** A name's tag at the normal text size. */
-export const TAG = { fontSize: 12, height: 18, padding: 5 };
+export const TAG = { fontSize: 12, lineHeight: 16, padding: { x: 5, y: 1 } };
 
 /** Leaves room for a pin's arrow. */
 const GAP = 4;
@@ -25,6 +25,7 @@ interface Box extends Point, Size {}
 
 export interface PlacedName extends Box {
   pin: PlacedPin;
+  lines: string[];
 }
 
 const boxOf = ({ x, y, radius }: Disc): Box => ({
@@ -42,14 +43,31 @@ const isInside = ({ x, y, width, height }: Box, map: Size): boolean =>
   Math.min(x, map.width - x) >= width / 2 &&
   Math.min(y, map.height - y) >= height / 2;
 
-function placesFor(pin: PlacedPin, textScale: number): PlacedName[] {
-  const width = textWidth(pin.name, TAG.fontSize * textScale) + 2 * TAG.padding;
-  const height = TAG.height * textScale;
+/**
+ * A name on one line, and then on two. It starts with its pin's number, so
+ * that in a crowd it cannot pass for a neighbour's.
+ */
+function wordingsOf({ number, name }: PlacedPin): string[][] {
+  const text = number === null ? name : `${number} ${name}`;
+  const gap = text.indexOf(' ', text.length * 0.4);
+  const halves = [text.slice(0, gap), text.slice(gap + 1)];
+  return gap < 0 ? [[text]] : [[text], halves];
+}
+
+function placesFor(
+  pin: PlacedPin,
+  lines: string[],
+  textScale: number,
+): PlacedName[] {
+  const widths = lines.map((line) => textWidth(line, TAG.fontSize * textScale));
+  const width = Math.max(...widths) + 2 * TAG.padding.x;
+  const height = lines.length * TAG.lineHeight * textScale + 2 * TAG.padding.y;
   return SIDES.map(([across, down]) => {
     // At a corner the tag tucks in above or below the pin.
     const sideways = down === 0 ? pin.radius + GAP : -pin.radius;
     return {
       pin,
+      lines,
       width,
       height,
       x: pin.x + across * (width / 2 + sideways),
@@ -75,9 +93,9 @@ export function placeNames(
   const saved = pins.filter((pin) => pin.isSaved);
   for (const pin of [...saved, ...pins.filter((pin) => !pin.isSaved)]) {
     const isInView = isInside(boxOf(pin), map);
-    const name = placesFor(pin, textScale).find(
-      (place) => isFree(place) && (!isInView || isInside(place, map)),
-    );
+    const name = wordingsOf(pin)
+      .flatMap((lines) => placesFor(pin, lines, textScale))
+      .find((place) => isFree(place) && (!isInView || isInside(place, map)));
     if (name) names.push(name);
   }
   return names;

@@ -49,7 +49,7 @@ function marksOf({ dot, pins, names }: Layout, viewport: Viewport): MapMark[] {
     ...names.map((name) => ({
       key: `name of ${name.pin.stop.code}`,
       ...tie(name.pin, name),
-      view: <NameMark pin={name.pin} />,
+      view: <NameMark name={name} />,
     })),
   ];
 }

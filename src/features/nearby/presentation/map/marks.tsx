@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '@/core/theme/theme';
 import { Text } from '@/core/ui/text';
-import { TAG } from '../../domain/map/names';
-import { RADIUS, type Pin, type PlacedPin } from '../../domain/map/pins';
+import { TAG, type PlacedName } from '../../domain/map/names';
+import { RADIUS, type PlacedPin } from '../../domain/map/pins';
 
 const ARROW_LENGTH = 5;
 const HALO_RADIUS = 16;
@@ -33,7 +33,7 @@ export function PinMark({ pin }: { pin: PlacedPin }): ReactElement {
     >
       {heading !== null && (
         <View
-          testID="pin-arrow"
+          testID="arrow"
           style={[
             styles.dial,
             box,
@@ -43,7 +43,10 @@ export function PinMark({ pin }: { pin: PlacedPin }): ReactElement {
           <View style={[styles.arrow, isSaved && styles.savedArrow]} />
         </View>
       )}
-      <View style={[styles.disc, circle(radius), isSaved && styles.saved]}>
+      <View
+        testID="disc"
+        style={[styles.disc, circle(radius), isSaved && styles.saved]}
+      >
         {number !== null && (
           <Text
             size="small"
@@ -69,17 +72,25 @@ export function UserMark(): ReactElement {
   );
 }
 
-export function NameMark({ pin }: { pin: Pin }): ReactElement {
+export function NameMark({
+  name: { pin, lines },
+}: {
+  name: PlacedName;
+}): ReactElement {
   const styles = useStyles();
+  const text = lines.join('\n');
+  const number = String(pin.number ?? '');
+  const type = {
+    size: 'small',
+    maxFontSizeMultiplier: MAX_NAME_SCALE,
+  } as const;
   return (
     <View aria-hidden testID={`name-${pin.stop.code}`} style={styles.tag}>
-      <Text
-        size="small"
-        bold={pin.isSaved}
-        color={pin.isSaved ? 'amber' : 'text'}
-        maxFontSizeMultiplier={MAX_NAME_SCALE}
-      >
-        {pin.name}
+      <Text {...type} color={pin.isSaved ? 'amber' : 'text'}>
+        <Text {...type} bold color={pin.isSaved ? 'amber' : 'green'}>
+          {number}
+        </Text>
+        {text.slice(number.length)}
       </Text>
     </View>
   );
@@ -117,8 +128,8 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.blue,
   },
   tag: {
-    paddingHorizontal: TAG.padding,
-    paddingVertical: 1,
+    paddingHorizontal: TAG.padding.x,
+    paddingVertical: TAG.padding.y,
     borderRadius: 6,
     backgroundColor: colors.frost,
   },
