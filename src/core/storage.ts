@@ -12,10 +12,21 @@ export interface KeyValueStore {
 export interface Storage {
   /** Gives `undefined` for a missing key; fails with `unreadable` on bad JSON. */
   read(key: string): Promise<Result<unknown>>;
+  /** The entry exactly as it is stored, or `null` for a missing key. */
+  readText(key: string): Promise<Result<string | null>>;
   write(key: string, value: unknown): Promise<Result<void>>;
   removeWhere(matches: (key: string) => boolean): Promise<Result<void>>;
   /** Removes keys, then drops later writes so that nothing erased comes back. */
   eraseAndClose(matches: (key: string) => boolean): Promise<Result<void>>;
+}
+
+/** Fails with `unreadable` if the text is not JSON. */
+export function parseJson(text: string): Result<unknown> {
+  try {
+    return success(JSON.parse(text));
+  } catch {
+    return failure('unreadable');
+  }
 }
 
 /** Runs storage calls one at a time, in the order that they were made. */
@@ -34,17 +45,15 @@ export function createStorage(store: KeyValueStore): Storage {
     if (keys.length > 0 && !isClosed) await store.multiRemove(keys);
   }
 
+  const readText: Storage['readText'] = (key) =>
+    enqueue(() => store.getItem(key));
+
   return {
+    readText,
     async read(key) {
-      const text = await enqueue(() => store.getItem(key));
+      const text = await readText(key);
       if (!text.ok) return text;
-      try {
-        return success(
-          text.value === null ? undefined : JSON.parse(text.value),
-        );
-      } catch {
-        return failure('unreadable');
-      }
+      return text.value === null ? success(undefined) : parseJson(text.value);
     },
     write: (key, value) =>
       enqueue(async () => {

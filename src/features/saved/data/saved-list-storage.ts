@@ -1,84 +1,40 @@
-import * as z from 'zod/mini';
 import type { Storage } from '@/core/storage';
-import { orNull, validRows } from '@/core/validation';
-import { findPlace, SAVED_KINDS, type SavedItem } from '../domain/saved-item';
-import type { SavedStorage, StoredList } from '../domain/saved-storage';
+import type { SavedStorage } from '../domain/saved-storage';
+import { watchOtherTabs } from './other-tabs';
+import { parseEntry, toStored, type ParsedEntry } from './stored-format';
 
 const KEY = 'saved';
 
-/** Raise it only with a migration, and a fixture of the new format. */
-const FORMAT_VERSION = 1;
-
-const versioned = z.object({ version: z.number() });
-const currentList = z.object({
-  version: z.literal(FORMAT_VERSION),
-  items: z.array(z.unknown()),
-});
-
-const text = z.string().check(z.minLength(1));
-
-/** An item needs only its place. Any other damaged field costs only itself. */
-const storedItem = z.object({
-  kind: z.enum(SAVED_KINDS),
-  refId: text,
-  id: orNull(text),
-  label: orNull(text),
-  savedName: orNull(text),
-  services: z.catch(z.array(z.unknown()), []),
-  createdAt: orNull(text),
-});
-
-function parseList(stored: unknown, newId: () => string): StoredList {
-  const list = currentList.safeParse(stored);
-  if (!list.success) {
-    const version = versioned.safeParse(stored).data?.version ?? 0;
-    return {
-      ok: false,
-      reason: version > FORMAT_VERSION ? 'newer' : 'unreadable',
-    };
-  }
-
-  const rows = validRows(storedItem, list.data.items);
-  const items: SavedItem[] = [];
-  for (const row of rows) {
-    if (findPlace(items, row)) continue;
-    const isIdTaken = items.some(({ id }) => id === row.id);
-    items.push({
-      ...row,
-      id: row.id === null || isIdTaken ? newId() : row.id,
-      services: [...new Set(validRows(text, row.services))],
-      createdAt: row.createdAt ?? new Date().toISOString(),
-    });
-  }
-  return {
-    ok: true,
-    items,
-    damagedCount: list.data.items.length - rows.length,
-  };
-}
+const STORAGE_FAILED = { ok: false, reason: 'storage' } as const;
 
 /** The list as one JSON entry, so that a write lands whole or not at all. */
 export function createSavedStorage(
   storage: Storage,
   newId: () => string,
 ): SavedStorage {
+  async function load(): Promise<ParsedEntry | typeof STORAGE_FAILED> {
+    const text = await storage.readText(KEY);
+    return text.ok ? parseEntry(text.value, newId) : STORAGE_FAILED;
+  }
+
   return {
-    async load() {
-      const stored = await storage.read(KEY);
-      if (!stored.ok) {
-        const reason = stored.cause === 'storage' ? 'storage' : 'unreadable';
-        return { ok: false, reason };
-      }
-      return stored.value === undefined
-        ? { ok: true, items: [], damagedCount: 0 }
-        : parseList(stored.value, newId);
+    load,
+    async apply(edit) {
+      const stored = await load();
+      if (!stored.ok) return stored;
+      const edited = { ...stored, items: edit(stored.items) };
+      const written = await storage.write(KEY, toStored(edited));
+      return written.ok ? edited : STORAGE_FAILED;
     },
-    async save(items) {
-      const written = await storage.write(KEY, {
-        version: FORMAT_VERSION,
-        items: items.map((item, position) => ({ ...item, position })),
-      });
-      return written.ok;
+    async startAfresh() {
+      const text = await storage.readText(KEY);
+      if (!text.ok) return false;
+      // Another tab may have replaced the unreadable list by now.
+      const stored = parseEntry(text.value, newId);
+      if (stored.ok || stored.reason === 'newer') return true;
+      const afresh = toStored({ items: [], keptAside: [text.value] });
+      return (await storage.write(KEY, afresh)).ok;
     },
+    watch: (listener, signal) => watchOtherTabs(KEY, listener, signal),
   };
 }

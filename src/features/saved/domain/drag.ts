@@ -1,6 +1,8 @@
 // The geometry of reordering. Lengths are in points, from the content's top.
 
+/** Where a card lies in the list. */
 export interface Slot {
+  id: string;
   y: number;
   height: number;
 }
@@ -8,11 +10,8 @@ export interface Slot {
 const EDGE_ZONE = 72;
 const TOP_SPEED_PER_MS = 1.8;
 
-/** The slot that a point is in; the first or last one if it is outside. */
-export function slotAt(slots: readonly Slot[], y: number): number {
-  const index = slots.findIndex((slot) => y < slot.y + slot.height);
-  return index === -1 ? slots.length - 1 : index;
-}
+export const slotAt = (slots: readonly Slot[], y: number): Slot | undefined =>
+  slots.find((slot) => slot.y <= y && y < slot.y + slot.height);
 
 /** Points a millisecond to scroll by: faster the deeper the finger is in an edge. */
 export function edgeSpeed(fingerY: number, viewHeight: number): number {
@@ -21,9 +20,31 @@ export function edgeSpeed(fingerY: number, viewHeight: number): number {
   return (depth(viewHeight - fingerY) - depth(fingerY)) * TOP_SPEED_PER_MS;
 }
 
-/** Which way a card steps aside, -1, 0 or 1, while one moves `from` `to`. */
-export function stepAside(index: number, from: number, to: number): number {
-  'worklet';
-  if (from < index && index <= to) return -1;
-  return to <= index && index < from ? 1 : 0;
+/** Where a held card would land, and how far each card in its way steps aside. */
+export interface Gap {
+  index: number;
+  shifts: Record<string, number>;
+}
+
+/**
+ * The gap for a card held with its top at `top`.
+ *
+ * It passes another card when its leading edge crosses that card's middle, so
+ * a tall card can pass a short one at either end of the list.
+ */
+export function gapFor(slots: readonly Slot[], id: string, top: number): Gap {
+  const from = slots.findIndex((slot) => slot.id === id);
+  const height = slots[from]?.height ?? 0;
+  const gap: Gap = { index: from, shifts: {} };
+  for (const [index, slot] of slots.entries()) {
+    const middle = slot.y + slot.height / 2;
+    if (index < from && top < middle) {
+      gap.index -= 1;
+      gap.shifts[slot.id] = height;
+    } else if (index > from && top + height > middle) {
+      gap.index += 1;
+      gap.shifts[slot.id] = -height;
+    }
+  }
+  return gap;
 }

@@ -2,7 +2,7 @@ export const MAX_SAVED = 50;
 
 export const SAVED_KINDS = ['bus_stop', 'station'] as const;
 
-/** A stop or station, by its code or id. */
+/** A stop or station, by its code or id. A list holds each place once. */
 export interface Place {
   kind: (typeof SAVED_KINDS)[number];
   refId: string;
@@ -12,7 +12,7 @@ export interface Place {
 export interface SavedItem extends Place {
   id: string;
   label: string | null;
-  /** The place's name when it was saved, shown only if it is not listed now. */
+  /** The place's name when it was saved, shown while no listed name is known. */
   savedName: string | null;
   /** My buses: the service numbers picked at a stop. */
   services: string[];
@@ -23,8 +23,23 @@ export interface SavedItem extends Place {
 export type SavedDraft = Place &
   Partial<Pick<SavedItem, 'label' | 'savedName' | 'services'>>;
 
+export const isSamePlace = (a: Place | undefined, b: Place): boolean =>
+  a?.kind === b.kind && a.refId === b.refId;
+
 export const findPlace = <T extends Place>(
   items: readonly T[],
-  { kind, refId }: Place,
-): T | undefined =>
-  items.find((item) => item.kind === kind && item.refId === refId);
+  place: Place,
+): T | undefined => items.find((item) => isSamePlace(item, place));
+
+export const indexOfPlace = (items: readonly Place[], place: Place): number =>
+  items.findIndex((item) => isSamePlace(item, place));
+
+export const newItem = (draft: SavedDraft, id: string): SavedItem => ({
+  id,
+  kind: draft.kind,
+  refId: draft.refId,
+  label: draft.label ?? null,
+  savedName: draft.savedName ?? null,
+  services: draft.services ?? [],
+  createdAt: new Date().toISOString(),
+});

@@ -1,57 +1,65 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
-  moved,
-  patched,
+  appending,
+  hasRoomFor,
+  labelling,
+  moving,
+  picking,
   planAdditions,
-  restored,
-  without,
+  removing,
+  restoring,
   type Additions,
+  type Items,
   type Removal,
 } from './edits';
+import { keepList, type KeptState } from './kept-list';
 import { parseLabel } from './label';
-import { persistentWriter } from './persistent-writer';
 import {
   findPlace,
-  MAX_SAVED,
+  indexOfPlace,
+  isSamePlace,
+  newItem,
   type Place,
   type SavedDraft,
-  type SavedItem,
 } from './saved-item';
 import type { LockReason, SavedStorage } from './saved-storage';
 
-export interface SavedState {
-  /** Only a `ready` list can change, so nothing is written before it is read. */
-  status: 'loading' | 'ready' | LockReason;
-  items: readonly SavedItem[];
-  /** Deletes that can still be undone, the latest last. */
-  removals: readonly Removal[];
-  /** Stored items that could not be read. */
-  damagedCount: number;
-  /** The last write failed, and is being tried again. */
-  hasUnstoredChange: boolean;
+/** A delete, or several places added at once. */
+export type Undoable = Removal | { added: Items };
+
+export interface SavedState extends KeptState {
+  /** What Undo can take back, the latest last. */
+  undoables: readonly Undoable[];
 }
+
+export type Refusal = 'full' | LockReason;
 
 export interface SavedList {
   store: StoreApi<SavedState>;
   /** Reads the list, unless it is open already. */
   load(): Promise<void>;
-  /** Waits for the list to be read. A duplicate does nothing. */
-  save(
-    place: Place,
-    name: string | null,
-  ): Promise<'saved' | 'full' | LockReason>;
+  /** Keeps an unreadable list aside and starts an empty one, if it can. */
+  startAfresh(): Promise<boolean>;
+  /**
+   * Waits for the list to be read. A duplicate does nothing, and a place whose
+   * delete can still be undone comes back as it was.
+   */
+  save(draft: SavedDraft): Promise<'saved' | Refusal>;
   /** Adds what is new and fits at the end, in one write and with one Undo. */
   addAll(
     drafts: readonly SavedDraft[],
   ): Promise<Additions<SavedDraft> | LockReason>;
-  remove(id: string, title: string): void;
-  /** Brings back the latest delete. */
-  undo(): 'restored' | 'full';
-  forgetRemovals(): void;
-  move(id: string, index: number): void;
+  remove(place: Place, title: string): Removal | undefined;
+  /** Puts a deleted item back, also once its Undo has expired. */
+  restore(removal: Removal): 'saved' | 'full';
+  /** Takes back the latest undoable. Gives false if the list has no room. */
+  undo(): boolean;
+  forgetUndoables(): void;
+  moveTo(place: Place, index: number): void;
+  moveBy(place: Place, steps: number): void;
   /** A label that is too long is ignored: check it with `parseLabel`. */
-  rename(id: string, typed: string): void;
-  toggleService(id: string, serviceNo: string): void;
+  rename(place: Place, typed: string): void;
+  pick(place: Place, serviceNo: string, isPicked: boolean): void;
 }
 
 export function createSavedList(
@@ -62,107 +70,101 @@ export function createSavedList(
   const store = createStore<SavedState>(() => ({
     status: 'loading',
     items: [],
-    removals: [],
+    undoables: [],
     damagedCount: 0,
-    hasUnstoredChange: false,
+    unstoredCount: 0,
   }));
   const { getState, setState } = store;
-  let loading: Promise<void> | null = null;
-
-  const write = persistentWriter(
-    () => storage.save(getState().items),
-    (isStored) => setState({ hasUnstoredChange: !isStored }),
-    signal,
-  );
-
-  function commit(change: Pick<SavedState, 'items'> & Partial<SavedState>) {
-    if (getState().status !== 'ready') return;
-    setState(change);
-    write();
-  }
+  const { sync, commit } = keepList(store, storage, signal);
+  let loading: Promise<unknown> | null = null;
 
   async function load(): Promise<void> {
     if (getState().status === 'ready') return;
-    await (loading ??= storage.load().then((stored) => {
-      loading = null;
-      if (!stored.ok) return setState({ status: stored.reason });
-      const { items, damagedCount } = stored;
-      setState({ status: 'ready', items, damagedCount });
-    }));
+    await (loading ??= sync().then(() => (loading = null)));
+  }
+
+  async function findLock(): Promise<LockReason | null> {
+    await load();
+    const { status } = getState();
+    return status === 'ready' || status === 'loading' ? null : status;
+  }
+
+  const offerUndo = (undoable: Undoable): void =>
+    setState({ undoables: [...getState().undoables, undoable] });
+
+  const withdrawUndo = (undoable: Undoable): void =>
+    setState({
+      undoables: getState().undoables.filter((other) => other !== undoable),
+    });
+
+  const latestRemovalOf = (place: Place): Removal | undefined =>
+    getState()
+      .undoables.filter((undoable) => 'item' in undoable)
+      .findLast(({ item }) => isSamePlace(item, place));
+
+  function restore(removal: Removal): 'saved' | 'full' {
+    if (!hasRoomFor(getState().items, removal.item)) return 'full';
+    commit(restoring(removal));
+    withdrawUndo(removal);
+    return 'saved';
   }
 
   return {
     store,
     load,
-    async save(place, savedName) {
+    restore,
+    async startAfresh() {
+      const isStarted = await storage.startAfresh();
       await load();
-      const { status, items } = getState();
-      if (status !== 'ready' && status !== 'loading') return status;
-      if (findPlace(items, place)) return 'saved';
-      if (items.length >= MAX_SAVED) return 'full';
-      const item: SavedItem = {
-        id: newId(),
-        kind: place.kind,
-        refId: place.refId,
-        label: null,
-        savedName,
-        services: [],
-        createdAt: new Date().toISOString(),
-      };
-      commit({ items: [...items, item] });
+      return isStarted;
+    },
+    async save(draft) {
+      const lock = await findLock();
+      if (lock) return lock;
+      const { items } = getState();
+      if (findPlace(items, draft)) return 'saved';
+      if (!hasRoomFor(items, draft)) return 'full';
+      const removal = latestRemovalOf(draft);
+      if (removal) return restore(removal);
+      commit(appending([newItem(draft, newId())]));
       return 'saved';
     },
     async addAll(drafts) {
-      await load();
-      const { status, items } = getState();
-      if (status !== 'ready' && status !== 'loading') return status;
-      const additions = planAdditions(items, drafts);
-      const added = additions.added.map((draft) => ({
-        id: newId(),
-        kind: draft.kind,
-        refId: draft.refId,
-        label: draft.label ?? null,
-        savedName: draft.savedName ?? null,
-        services: draft.services ?? [],
-        createdAt: new Date().toISOString(),
-      }));
-      commit({ items: [...items, ...added] });
+      const lock = await findLock();
+      if (lock) return lock;
+      const additions = planAdditions(getState().items, drafts);
+      const added = additions.added.map((draft) => newItem(draft, newId()));
+      if (added.length === 0) return additions;
+      commit(appending(added));
+      offerUndo({ added });
       return additions;
     },
-    remove(id, title) {
-      const { items, removals } = getState();
-      const index = items.findIndex((item) => item.id === id);
+    remove(place, title) {
+      const { items } = getState();
+      const index = indexOfPlace(items, place);
       const item = items[index];
-      if (!item) return;
-      commit({
-        items: without(items, id),
-        removals: [...removals, { item, index, title }],
-      });
+      if (!item) return undefined;
+      const removal = { item, index, title };
+      commit(removing([item]));
+      offerUndo(removal);
+      return removal;
     },
     undo() {
-      const { items, removals } = getState();
-      const latest = removals[removals.length - 1];
-      if (!latest) return 'restored';
-      const next = restored(items, latest);
-      if (!next) return 'full';
-      commit({ items: next, removals: removals.slice(0, -1) });
-      return 'restored';
+      const latest = getState().undoables.at(-1);
+      if (!latest) return true;
+      if ('item' in latest) return restore(latest) === 'saved';
+      commit(removing(latest.added));
+      withdrawUndo(latest);
+      return true;
     },
-    forgetRemovals: () => setState({ removals: [] }),
-    move: (id, index) => commit({ items: moved(getState().items, id, index) }),
-    rename(id, typed) {
+    forgetUndoables: () => setState({ undoables: [] }),
+    moveTo: (place, index) => commit(moving(place, () => index)),
+    moveBy: (place, steps) => commit(moving(place, (index) => index + steps)),
+    rename(place, typed) {
       const parsed = parseLabel(typed);
-      if (parsed.isTooLong) return;
-      const { label } = parsed;
-      commit({ items: patched(getState().items, id, () => ({ label })) });
+      if (!parsed.isTooLong) commit(labelling(place, parsed.label));
     },
-    toggleService: (id, serviceNo) =>
-      commit({
-        items: patched(getState().items, id, ({ services }) => ({
-          services: services.includes(serviceNo)
-            ? services.filter((picked) => picked !== serviceNo)
-            : [...services, serviceNo],
-        })),
-      }),
+    pick: (place, serviceNo, isPicked) =>
+      commit(picking(place, serviceNo, isPicked)),
   };
 }

@@ -1,71 +1,62 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  GestureHandlerRootView,
-} from 'react-native-gesture-handler';
+import { useIsAfterFirstTimes } from '@/core/core-context';
 import { List } from '@/core/ui/list';
-import type { PullToRefresh } from '@/core/ui/use-pull-to-refresh';
+import { usePullToRefresh } from '@/core/ui/use-pull-to-refresh';
+import { useBus } from '@/features/bus/presentation/bus-context';
 import { useWatchCards } from '@/features/bus/presentation/use-watch';
 import type { SavedItem } from '../../domain/saved-item';
-import { LiftedCard } from './lifted-card';
+import { GestureLayer } from '../gestures/gesture-layer';
+import { GestureRoot } from '../gestures/gesture-root';
+import { createHoldStore } from '../gestures/hold';
+import type { CardList } from '../gestures/list-geometry';
+import type { OpenSheet } from '../use-item-actions';
 import { SavedRow } from './saved-row';
-import { useDrag } from './use-drag';
-import { useGestureGuard } from './use-gesture-guard';
-import { useScrollLock } from './use-scroll-lock';
 
 const keyOf = (item: SavedItem): string => item.id;
-const kindOf = (item: SavedItem): string => item.kind;
+
+/** A card is recycled as one of its own shape, which changes the fewest views. */
+const shapeOf = ({ kind, services }: SavedItem): string =>
+  services.length > 0 ? 'picked' : kind;
 
 interface SavedCardsProps {
   items: readonly SavedItem[];
-  pull: PullToRefresh;
+  openSheet: OpenSheet;
 }
 
-/** The list itself, with its drag and swipe. */
-export function SavedCards({ items, pull }: SavedCardsProps): ReactElement {
-  const list = useRef<FlashListRef<SavedItem>>(null);
-  const guard = useGestureGuard();
-  const { gesture, lifted, fingerY, gap } = useDrag(list, guard);
+/** The list itself. Its gestures and their libraries load after the first times. */
+export function SavedCards({
+  items,
+  openSheet,
+}: SavedCardsProps): ReactElement {
+  const view = useRef<View>(null);
+  const list = useRef<CardList>(null);
+  const [hold] = useState(createHoldStore);
+  const hasGestures = useIsAfterFirstTimes();
+  const pull = usePullToRefresh(useBus().arrivals.refresh);
   const viewability = useWatchCards(
     items.map(({ kind, refId }) => (kind === 'bus_stop' ? refId : null)),
   );
-  useScrollLock(guard.isActive);
-
-  const lastIndex = items.length - 1;
-  const renderRow = useCallback(
-    ({ item, index }: { item: SavedItem; index: number }) => (
-      <SavedRow
-        item={item}
-        index={index}
-        isLast={index === lastIndex}
-        gap={gap}
-        guard={guard}
-      />
-    ),
-    [lastIndex, gap, guard],
-  );
 
   return (
-    <GestureHandlerRootView style={styles.fill}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false} style={styles.fill}>
-          <List
-            ref={list}
-            testID="saved-list"
-            data={items}
-            keyExtractor={keyOf}
-            getItemType={kindOf}
-            renderItem={renderRow}
-            contentContainerStyle={styles.content}
-            {...viewability}
-            {...pull}
-          />
-          {lifted && <LiftedCard {...lifted} fingerY={fingerY} />}
-        </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+    <GestureRoot style={styles.fill}>
+      <View ref={view} collapsable={false} style={styles.fill}>
+        <List
+          ref={list}
+          testID="saved-list"
+          data={items}
+          keyExtractor={keyOf}
+          getItemType={shapeOf}
+          renderItem={({ item }) => (
+            <SavedRow item={item} hold={hold} openSheet={openSheet} />
+          )}
+          contentContainerStyle={styles.content}
+          {...viewability}
+          {...pull}
+        />
+      </View>
+      {hasGestures && <GestureLayer view={view} list={list} hold={hold} />}
+    </GestureRoot>
   );
 }
 

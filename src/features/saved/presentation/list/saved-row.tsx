@@ -1,59 +1,75 @@
-import { memo, useCallback } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
-import { space } from '@/core/theme/theme';
-import { stepAside } from '../../domain/drag';
-import { SavedCard } from '../saved-card';
-import { useSaved } from '../saved-context';
-import type { ItemInList } from '../use-item-actions';
-import { useItemNames } from '../use-place-name';
-import { SwipeToDelete } from './swipe-to-delete';
-import type { Gap } from './use-drag';
-import type { GestureGuard } from './use-gesture-guard';
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { strings } from '@/core/strings';
+import { radius, space, themedStyles } from '@/core/theme/theme';
+import { Icon } from '@/core/ui/icon';
+import { Row } from '@/core/ui/row';
+import { Text } from '@/core/ui/text';
+import type { SavedItem } from '../../domain/saved-item';
+import { CardMotion } from '../gestures/card-motion';
+import type { HoldStore } from '../gestures/hold';
+import type { OpenSheet } from '../use-item-actions';
+import { SavedCard } from './saved-card';
 
-const SLIDE = { duration: 160 };
-
-interface SavedRowProps extends ItemInList {
-  gap: SharedValue<Gap | null>;
-  guard: GestureGuard;
+interface SavedRowProps {
+  item: SavedItem;
+  hold: HoldStore;
+  openSheet: OpenSheet;
 }
 
-/** A card in the list: it can be swiped, and slides aside for a dragged one. */
-export const SavedRow = memo(function SavedRow({
-  gap,
-  guard,
-  ...inList
-}: SavedRowProps) {
-  const { item, index } = inList;
-  const list = useSaved();
-  const { title } = useItemNames(item);
-  const remove = useCallback(
-    () => list.remove(item.id, title),
-    [list, item.id, title],
+/** A card in the list: it follows a swipe, and slides aside for a dragged card. */
+export function SavedRow({
+  item,
+  hold,
+  openSheet,
+}: SavedRowProps): ReactElement {
+  const styles = useStyles();
+  const card = useRef<View>(null);
+  const moving = useStore(hold, (held) =>
+    held?.gesture === 'drag' || held?.item.id === item.id ? held : null,
   );
-
-  const makeWay = useAnimatedStyle(() => {
-    const open = gap.get();
-    const translateY = open
-      ? withTiming(stepAside(index, open.from, open.to) * open.height, SLIDE)
-      : 0;
-    return {
-      opacity: open?.from === index ? 0 : 1,
-      transform: [{ translateY }],
-    };
-  });
+  const isLifted = moving?.gesture === 'drag' && moving.item.id === item.id;
 
   return (
-    <Animated.View style={[styles.row, makeWay]}>
-      <SwipeToDelete itemId={item.id} guard={guard} onDelete={remove}>
-        <SavedCard {...inList} isGestureActive={guard.isActive} />
-      </SwipeToDelete>
-    </Animated.View>
+    <>
+      {moving?.gesture === 'swipe' && (
+        <Row aria-hidden style={styles.behind}>
+          <Icon glyph={Trash} color="onAccent" />
+          <Text bold color="onAccent">
+            {strings.saved.delete}
+          </Text>
+        </Row>
+      )}
+      <View
+        ref={card}
+        testID={`saved-item-${item.refId}`}
+        style={[styles.card, isLifted && styles.lifted]}
+      >
+        <SavedCard item={item} openSheet={openSheet} />
+      </View>
+      {moving && (
+        <CardMotion key={item.id} id={item.id} card={card} hold={moving} />
+      )}
+    </>
   );
-});
+}
 
-const styles = StyleSheet.create({ row: { paddingBottom: space.s } });
+const useStyles = themedStyles((colors) => ({
+  // A pressed card fades, and the red must not show through it.
+  card: {
+    marginBottom: space.s,
+    borderRadius: radius.card,
+    backgroundColor: colors.page,
+  },
+  lifted: { opacity: 0 },
+  behind: {
+    ...StyleSheet.absoluteFill,
+    bottom: space.s,
+    justifyContent: 'flex-end',
+    paddingRight: space.l,
+    borderRadius: radius.card,
+    backgroundColor: colors.red,
+  },
+}));

@@ -1,28 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  type SharedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { radius, space } from '@/core/theme/theme';
-import { SavedCard } from '../saved-card';
-import type { Lifted } from './use-drag';
-
-const always = (): boolean => true;
-
-interface LiftedCardProps extends Lifted {
-  fingerY: SharedValue<number>;
-}
+import { CardFace } from '../list/card-face';
+import type { Drag } from './hold';
 
 /** The copy of a card that follows the finger, above the list. */
-export function LiftedCard({
-  item,
-  index,
-  grip,
-  fingerY,
-}: LiftedCardProps): ReactElement {
+export function LiftedCard({ drag }: { drag: Drag }): ReactElement {
+  const { item, top } = drag;
   const follow = useAnimatedStyle(() => ({
-    transform: [{ translateY: fingerY.get() - grip }, { scale: 1.03 }],
+    transform: [{ translateY: top.get() }, { scale: 1.03 }],
   }));
   return (
     <Animated.View
@@ -30,7 +17,7 @@ export function LiftedCard({
       testID="lifted-card"
       style={[styles.card, follow]}
     >
-      <SavedCard item={item} index={index} isLast isGestureActive={always} />
+      <CardFace item={item} />
     </Animated.View>
   );
 }

@@ -1,0 +1,2 @@
+// Only Android needs a special view above the views that have gestures.
+export { View as GestureRoot } from 'react-native';
