@@ -1,26 +1,24 @@
 import type { ReactElement } from 'react';
-import { useIsOnline } from '@/core/core-context';
 import { strings } from '@/core/strings';
 import { Button } from '@/core/ui/button';
 import { Callout } from '@/core/ui/callout';
-import { SectionTitle } from '@/core/ui/section-title';
+import { Text } from '@/core/ui/text';
 import {
   useRoutes,
   useRoutesState,
 } from '@/features/bus/presentation/routes-context';
+import { useRoutesAbsence } from '@/features/bus/presentation/use-routes-absence';
 
 /** Says why a bus number finds no bus yet. */
 export function RoutesNote(): ReactElement | null {
   const { status } = useRoutesState();
   const { retry } = useRoutes();
-  const isOnline = useIsOnline();
-  const text = strings.routes;
+  const absence = useRoutesAbsence();
 
-  if (status === 'ready') return null;
-  if (!isOnline) return <Callout title={text.offline} />;
-  if (status === 'loading') return <SectionTitle>{text.loading}</SectionTitle>;
+  if (!absence) return null;
+  if (status === 'loading') return <Text color="secondary">{absence}</Text>;
   return (
-    <Callout title={text.failed}>
+    <Callout title={absence}>
       <Button kind="link" label={strings.retry} onPress={retry} />
     </Callout>
   );
