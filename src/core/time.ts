@@ -5,7 +5,7 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const SINGAPORE_OFFSET = 8 * HOUR;
+export const SINGAPORE_OFFSET = 8 * HOUR;
 
 /**
  * How long ago `then` was.
