@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { goBack, openTransfer } from '@/core/links';
+import { openTransfer } from '@/core/links';
 import { strings } from '@/core/strings';
 import { Button } from '@/core/ui/button';
 import { Card } from '@/core/ui/card';
@@ -21,7 +21,7 @@ export function PrivacyScreen({ onErase }: { onErase(): void }): ReactElement {
   const text = strings.about;
   return (
     <Screen>
-      <TitleSlab title={text.title} onBack={goBack} />
+      <TitleSlab title={text.title} hasBack />
       <ScrollPage>
         <Message title={text.promise} detail={text.promiseDetail} />
         <Topic

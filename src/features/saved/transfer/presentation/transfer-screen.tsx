@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { goBack } from '@/core/links';
 import { strings } from '@/core/strings';
 import { Screen } from '@/core/ui/screen';
 import { ScrollPage } from '@/core/ui/scroll-page';
@@ -14,7 +13,7 @@ export function TransferScreen(): ReactElement {
   const count = useSavedItems().length;
   return (
     <Screen hasField>
-      <TitleSlab title={strings.transfer.title} onBack={goBack} />
+      <TitleSlab title={strings.transfer.title} hasBack />
       <ScrollPage>
         <ExportCard />
         <ImportCard />
