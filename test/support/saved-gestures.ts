@@ -9,7 +9,7 @@ export let cardMoves;
 beforeEach(() => {
   cardMoves = jest
     .spyOn(
-      require('react-native-reanimated/src/platformFunctions/setNativeProps'),
+      require('react-native-reanimated/lib/module/platformFunctions/setNativeProps'),
       'setNativeProps',
     )
     .mockImplementation(() => {})
