@@ -18,6 +18,7 @@ const VISITS = [
   ['/saved', tapping('Options for Home', 'My buses')],
   ['/alerts', (page) => page.getByText('Sample data').tap()],
   ['/privacy', tapping('Erase all data')],
+  ['/stop/01012', (page) => page.getByTestId('board-key').tap()],
   ['/stop/01012', (page) => page.context().setOffline(true)],
   ...[
     '/alerts',
@@ -25,6 +26,8 @@ const VISITS = [
     '/station/SKG',
     '/line/NEL',
     '/privacy',
+    '/transfer',
+    '/bus/12?stop=01012',
     '/nowhere',
   ].map((path) => [path, tapping()]),
 ];

@@ -266,7 +266,7 @@ test('a board holds still when a service above leaves it', async ({
     .slice(1)
     .map((service) => ({ ...service, Operator: 'GAS' }));
   await tapButton(page, 'Refresh');
-  await expect(row).toContainText('Go-Ahead');
+  await expect(row).toContainText('GAS');
   await expect.poll(() => row.boundingBox()).toEqual(before);
 });
 

@@ -1,12 +1,21 @@
 // The promise, in a browser. test/privacy.test.tsx checks the phone path.
 import { readdirSync, readFileSync } from 'node:fs';
 import { FAKE_KEY } from '../scripts/fake-feed/fake-feed';
+import { sampleRoutes } from '../scripts/fake-feed/made-up-routes';
+import { savedStop } from '../test/support/saved-items';
 import { BUILDS } from './support/build-apps';
-import { expect, tapButton, tapTab, test } from './support/fixtures';
+import {
+  expect,
+  presave,
+  storedRefIds,
+  tapButton,
+  tapTab,
+  test,
+} from './support/fixtures';
 
 const TILE = /^https:\/\/tile\.openstreetmap\.org\/\d+\/\d+\/\d+\.png$/;
 const OWN =
-  /^\/(feed\/BusStops\?\$skip=\d+|feed\/v3\/BusArrival\?BusStopCode=\d{5}|(_expo|assets|maplibre)\/[^?]+(\?v=[\d.]+)?|favicon\.ico)?$/;
+  /^\/(feed\/Bus(Stops|Routes)\?\$skip=\d+|feed\/v3\/BusArrival\?BusStopCode=\d{5}|(_expo|assets|maplibre)\/[^?]+(\?v=[\d.]+)?|favicon\.ico)?$/;
 const BROWSER_HEADER =
   /^(accept.*|cache-control|origin|referer|sec-.*|upgrade-insecure-requests|user-agent)$/;
 
@@ -14,7 +23,9 @@ test('nothing leaves but stop codes and tile coordinates', async ({
   page,
   context,
   baseURL,
+  feed,
 }) => {
+  feed.routes = sampleRoutes();
   const requests = [];
   context.on('request', (request) => requests.push(request));
   page.on('websocket', (socket) => requests.push(socket));
@@ -33,7 +44,10 @@ test('nothing leaves but stop codes and tile coordinates', async ({
   await tapButton(page, 'Options for Bugis Cube');
   await tapButton(page, 'Rename');
   await page.getByTestId('label-field').fill('Clinic');
-  await tapButton(page, 'Save label');
+  await tapButton(page, 'Done');
+  await tapButton(page, 'Move to a new phone');
+  await expect(page.getByTestId('export-text')).toContainText('[Clinic]');
+  await tapButton(page, 'Back');
   await tapButton(page, 'Privacy and credits');
   await tapButton(page, 'Back');
   await tapTab(page, 'Alerts');
@@ -42,6 +56,8 @@ test('nothing leaves but stop codes and tile coordinates', async ({
   await expect(
     page.getByText('Rail timings are scheduled reference, not live'),
   ).toBeVisible();
+
+  await page.waitForFunction(() => 'routes.lta' in localStorage);
 
   for (const request of requests) {
     const url = request.url();
@@ -56,7 +72,7 @@ test('nothing leaves but stop codes and tile coordinates', async ({
   }
   const { cookies, origins } = await context.storageState({ indexedDB: true });
   const personal = origins[0].localStorage.filter(
-    ({ name }) => !name.startsWith('stops.lta'),
+    ({ name }) => !/^(stops|routes)\.lta/.test(name),
   );
   expect(cookies).toEqual([]);
   expect(origins[0].indexedDB).toEqual([]);
@@ -80,6 +96,39 @@ test('with the online map off, no tile is requested', async ({ page }) => {
   await page.getByTestId('map-preview').locator('canvas').waitFor();
   await page.waitForTimeout(1500);
   expect(tiles).toEqual([]);
+});
+
+test('a double tap on "Erase all data" does not reach the sheet’s Erase', async ({
+  page,
+}) => {
+  await presave(page, [savedStop('01012')]);
+  await page.clock.install();
+  await page.goto('/privacy');
+  const button = (name) => page.getByRole('button', { name, exact: true });
+
+  // Scroll the page's button to where the sheet's will come to rest.
+  await button('Erase all data').tap();
+  await button('Erase').tap({ trial: true });
+  const box = await button('Erase').boundingBox();
+  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  await button('Cancel').tap();
+  await button('Erase all data').tap({ trial: true });
+  await button('Erase all data').evaluate((element, top) => {
+    element.closest('div[tabindex="0"]').scrollTop +=
+      element.getBoundingClientRect().y - top;
+  }, box.y);
+
+  // The page's clock is stepped, so that a busy machine cannot widen the gap.
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await page.touchscreen.tap(x, y);
+  await page.clock.runFor(300);
+  await page.touchscreen.tap(x, y);
+  await page.clock.resume();
+  await button('Erase').tap({ trial: true });
+  expect(await storedRefIds(page)).toEqual(['01012']);
+
+  await page.touchscreen.tap(x, y);
+  await expect(page.getByText('All data erased')).toBeVisible();
 });
 
 test('the web build does not hold the key', () => {

@@ -5,6 +5,7 @@ import { palettes } from '../src/core/theme/palettes';
 import {
   feed,
   idsOf,
+  labelOf,
   launch,
   pathname,
   open,
@@ -39,16 +40,15 @@ test('1. Fresh install, online, location granted', async () => {
   );
   expect(metres.length).toBeGreaterThan(5);
   expect(metres).toEqual([...metres].sort((a, b) => a - b));
-  expect(cards[0]).toHaveTextContent(
-    'Bugis Cube01039 · Nth Bridge Rd0 m1 · 1 min2 · 2 min3 · 3 min',
-  );
-  const { features } = screen.getByTestId('map-markers').props.data;
-  expect(features.filter(({ properties }) => !properties.isUser)).toHaveLength(
-    30,
-  );
-  expect(features.filter(({ properties }) => properties.isUser)).toHaveLength(
-    1,
-  );
+  expect(cards[0]).toHaveTextContent(/Bugis Cube0 m01039 · Nth Bridge Rd/);
+  expect(within(cards[0]).getAllByTestId('arrival-chip').map(labelOf)).toEqual([
+    'Bus 1, 1 minute',
+    'Bus 2, 2 minutes',
+    'Bus 3, 3 minutes',
+  ]);
+  const onMap = { includeHiddenElements: true };
+  expect(screen.getAllByTestId(/^pin-\d/, onMap)).toHaveLength(30);
+  expect(screen.getAllByTestId('user-dot', onMap)).toHaveLength(1);
 });
 
 test('2. Location denied', async () => {
@@ -110,7 +110,7 @@ test('6. Reorder and delete saved items', async () => {
 test('7. Arrival feed returns 503 on a Stop Board', async () => {
   await launch('/stop/01012');
   const firstTime = () =>
-    within(rows('service-row')[0]).getAllByText(/\d min$/)[0];
+    within(rows('service-row')[2]).getAllByText(/\d min$/)[0];
   expect(firstTime()).toHaveStyle({ color: palettes.light.text });
 
   feed.fault = 503;
@@ -143,7 +143,7 @@ test('9. Airplane mode, with 2 saved items', async () => {
   await tap(cardButtonOf('JUR'));
   expect(screen.getByText('Offline')).toBeVisible();
   expect(screen.getAllByTestId('train-direction')[0]).toHaveTextContent(
-    /To Marina South Pier.*Weekdays05:1622:46/,
+    /To Marina South Pier.*First train05:16.*Last to Marina South Pier22:46/,
   );
   expect(screen.getByTestId('crowd-badge')).toHaveTextContent('Crowd unknown');
 });

@@ -140,8 +140,9 @@ test('with routes, a card says where its buses go, its pin points there and its 
     stop('10001', 'Blk 1', 0),
     stop('10011', 'Blk 2', 300),
     stop('10021', 'Eastside Int', 900),
+    { ...stop('10031', 'Westside Int', -1200), RoadName: 'Other Rd' },
   ];
-  feed.routes = wireRoute('7', ['10001', '10011', '10021']);
+  feed.routes = wireRoute('7', ['10031', '10001', '10011', '10021']);
   await launch();
   await wait(5000);
 

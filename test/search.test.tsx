@@ -1,7 +1,12 @@
 import { fireEvent } from '@testing-library/react-native';
+import { FAULTS } from '../scripts/fake-feed/fake-feed';
+import { wireRoute } from '../scripts/fake-feed/made-up-routes';
 import {
+  app,
+  feed,
   idsOf,
   launch,
+  open,
   pathname,
   relaunch,
   rows,
@@ -84,4 +89,87 @@ test('the last 10 queries survive a relaunch, and can be cleared', async () => {
   expect(
     screen.getByText('A search can have at most 100 characters.'),
   ).toBeVisible();
+});
+
+test('each example finds something, in the sample too', async () => {
+  await launch('/search', { env: SAMPLE });
+  await wait(3000);
+  const firsts = [];
+  for (const at of rows('example-query').keys()) {
+    await tap(rows('example-query')[at]);
+    firsts.push(results()[0]);
+    await tap(screen.getByLabelText('Clear search'));
+  }
+  expect(firsts).toEqual(['84009', '01012', '01012', 'bus-12', 'JUR', 'EWL']);
+});
+
+test('a key is answered while the stops are still being indexed', async () => {
+  await launch('/alerts');
+  const request = jest
+    .spyOn(app.search.stopIndex, 'request')
+    .mockImplementationOnce(() => {});
+  await open('/search');
+  await wait(1000);
+  await ask('bugis');
+  expect(results()).toEqual(['BGS']);
+  await ask('bugis cube');
+  expect(screen.getByLabelText('Searching…')).toBeVisible();
+  expect(screen.queryByText(/No results/)).toBeNull();
+
+  request(...request.mock.lastCall);
+  await wait();
+  expect(results()).toEqual(['01039']);
+});
+
+describe('with the bus routes', () => {
+  beforeEach(() => {
+    feed.stops = [
+      ...feed.stops,
+      { ...feed.stops[0], BusStopCode: '43441', Description: 'Blk 190' },
+    ];
+    feed.routes = [
+      ...wireRoute('190', ['52009', '01012', '01013', '84009']),
+      ...wireRoute('12e', ['54009', '66271', '77009']),
+    ];
+  });
+
+  test('a number finds its bus above its block, and opens the route', async () => {
+    await launch('/search');
+    await wait(3000);
+    for (const query of ['190', 'bus 190']) {
+      await ask(query);
+      expect(results().slice(0, 2)).toEqual(['bus-190', '43441']);
+    }
+    await ask('12E');
+    const bus = screen.getByTestId('search-result-bus-12e');
+    expect(textOf(bus)).toBe('Bus 12eAng Mo Kio Int – Pasir Ris Int');
+    await tap(bus);
+    expect(pathname()).toBe('/bus/12e');
+  });
+
+  test('a stop says where its buses head', async () => {
+    await launch('/search');
+    await wait(3000);
+    await ask('01012');
+    expect(
+      screen.getByText('01012 · Victoria St · towards Bedok Int'),
+    ).toBeVisible();
+  });
+
+  test('a number says when the routes have failed, and a name does not', async () => {
+    feed.intercept = (url) =>
+      url.pathname.endsWith('/BusRoutes') ? FAULTS[401] : undefined;
+    await launch('/search');
+    await wait(10_000);
+    await ask('bugis');
+    expect(screen.queryByText(/Bus routes/)).toBeNull();
+    await ask('190');
+    expect(results()[0]).toBe('43441');
+    expect(screen.getByText('Bus routes could not be loaded.')).toBeVisible();
+
+    feed.intercept = () => undefined;
+    await tap('Try again');
+    await wait(3000);
+    expect(results()[0]).toBe('bus-190');
+  });
 });

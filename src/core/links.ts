@@ -32,7 +32,3 @@ export const openSearch = (): void => openTab('/search');
 export const openPrivacy = (): void => router.navigate('/privacy');
 
 export const goHome = (): void => openTab('/');
-
-/** Goes back, or to Nearby from a page that a link opened. */
-export const goBack = (): void =>
-  router.canGoBack() ? router.back() : router.replace('/');

@@ -93,7 +93,7 @@ export function createApp(): App {
     nearby,
     rail,
     saved,
-    search: createSearchServices(foundation, bus),
+    search: createSearchServices(foundation),
     ads,
     async erase() {
       // Erasing must not switch tile requests back on.

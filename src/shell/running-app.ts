@@ -30,7 +30,3 @@ export async function eraseAllData(): Promise<void> {
     text: isErased ? strings.about.erased : strings.about.eraseFailed,
   });
 }
-
-export const useRunningApp = (): { eraseAllData(): Promise<void> } => ({
-  eraseAllData,
-});

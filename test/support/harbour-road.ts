@@ -2,12 +2,12 @@
 import { wireHours, wireRoute } from '../../scripts/fake-feed/made-up-routes';
 
 export const WEST_INT = '70009';
-export const ZOO = '70119';
+const ZOO = '70119';
 export const MARKET = '70011';
 export const OPP_MARKET = '70019';
 export const LIBRARY = '70021';
 export const STATION = '70031';
-export const VIVOCITY = '70041';
+const VIVOCITY = '70041';
 export const EAST_INT = '70109';
 
 const stop = (BusStopCode, Description, place, RoadName = 'Harbour Rd') => ({

@@ -9,7 +9,7 @@ export const stopTools = () =>
   lifetimes.splice(0).forEach((lifetime) => lifetime.abort());
 afterEach(stopTools);
 
-export const newDevice = () =>
+const newDevice = () =>
   createStore(() => ({ isOnline: true, isForeground: true }));
 
 /** What the app's stores are built on. It stops when the test ends. */

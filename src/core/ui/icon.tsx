@@ -1,17 +1,10 @@
-import { memo, type ComponentType } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { TextColor } from '../theme/palettes';
 import { usePalette } from '../theme/theme';
 
-export interface GlyphProps {
-  size: number;
-  color: string;
-  fill: string;
-  style: ViewStyle;
-}
-
-/** A Lucide icon, or one of `row-glyphs.tsx`. */
-export type Glyph = ComponentType<GlyphProps>;
+export type Glyph = LucideIcon;
 
 export interface IconProps {
   glyph: Glyph;
@@ -21,12 +14,12 @@ export interface IconProps {
 }
 
 /** A decorative icon: whatever holds it carries the spoken label. */
-export const Icon = memo(function Icon({
+export function Icon({
   glyph: Shape,
   size = 20,
   color = 'text',
   filled,
-}: IconProps) {
+}: IconProps): ReactElement {
   const ink = usePalette()[color];
   return (
     <Shape
@@ -36,6 +29,6 @@ export const Icon = memo(function Icon({
       style={styles.icon}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -9,7 +9,7 @@ interface TitleSlabProps {
   title: string;
   subtitle?: string;
   hasBack?: boolean;
-  onBack?(): void;
+
   children?: ReactNode;
 }
 
@@ -18,13 +18,13 @@ export function TitleSlab({
   title,
   subtitle,
   hasBack,
-  onBack,
+
   children,
 }: TitleSlabProps): ReactElement {
   const styles = useStyles();
   return (
     <Row gap={space.xs} style={styles.slab}>
-      {(hasBack || onBack) && <BackButton />}
+      {hasBack && <BackButton />}
       <View style={styles.titles}>
         <Text
           role="heading"

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { COLUMN_WIDTH } from '@/core/theme/theme';
 import { ErrorBoundary } from '@/core/ui/error-boundary';
@@ -10,15 +10,15 @@ export function AdSlot(): ReactElement | null {
   const banner = useAdBanner();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const [hasFailed, setHasFailed] = useState(false);
-  const collapse = useCallback(() => setHasFailed(true), []);
+
   // A failed ad is tried again on the next visit.
-  useFocusEffect(useCallback(() => () => setHasFailed(false), []));
+  useFocusEffect(() => () => setHasFailed(false));
 
   if (hasFailed) return null;
   return (
     <ErrorBoundary fallback={null}>
       <View testID="ad-banner">
-        <banner.View width={width} onLoadFailed={collapse} />
+        <banner.View width={width} onLoadFailed={() => setHasFailed(true)} />
       </View>
     </ErrorBoundary>
   );

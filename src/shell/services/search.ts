@@ -5,10 +5,10 @@ import { indexRail, indexStops } from '@/features/search/domain/place-matchers';
 import type { SearchServices } from '@/features/search/presentation/search-context';
 import type { Foundation } from './foundation';
 
-export const createSearchServices = (
-  { storage, firstTimes }: Foundation,
-  _bus?: unknown,
-): SearchServices => ({
+export const createSearchServices = ({
+  storage,
+  firstTimes,
+}: Foundation): SearchServices => ({
   typed: createStore(() => ''),
   recentQueries: createRecentQueries(storage),
   // As functions of their own, so that the matching code loads on first use.

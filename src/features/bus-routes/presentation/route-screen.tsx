@@ -1,7 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement, ReactNode } from 'react';
 import { useReportFirstTimes } from '@/core/core-context';
-import { goBack } from '@/core/links';
 import { strings } from '@/core/strings';
 import { dotted } from '@/core/strings/format';
 import { Callout } from '@/core/ui/callout';
@@ -114,11 +113,7 @@ function RoutePage({
   const { isSample } = useBus();
   return (
     <Screen>
-      <TitleSlab
-        title={text.title(serviceNo)}
-        subtitle={subtitle}
-        onBack={goBack}
-      >
+      <TitleSlab title={text.title(serviceNo)} subtitle={subtitle} hasBack>
         {action}
       </TitleSlab>
       {isSample && <SampleTag detail={strings.sample.times} />}

@@ -35,7 +35,7 @@ const serve = async (settings = {}) =>
 
 test('it reads stops and arrivals', async () => {
   const source = await serve();
-  expect((await source.getStops({ skip: 60 })).value.rowCount).toBe(7);
+  expect((await source.getStops({ skip: 60 })).value.rowCount).toBe(8);
   expect((await source.getArrivals('01012')).value).toHaveLength(5);
 });
 

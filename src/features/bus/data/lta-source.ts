@@ -2,8 +2,6 @@ import type { BusDataSource } from '../domain/bus-data-source';
 import type { LtaClient } from './lta-client';
 import { parseArrivals, parseStopsPage } from './lta-replies';
 
-export type { FeedSettings } from './lta-client';
-
 /** The real source: LTA DataMall. */
 export function createLtaSource(get: LtaClient): BusDataSource {
   let dryRun: ReturnType<typeof setTimeout> | undefined;

@@ -37,5 +37,13 @@ test('rows are in natural order, with picked services first', () => {
   const order = (picked) =>
     serviceRows(services, picked).map((row) => row.serviceNo);
   expect(order([])).toEqual(['2', '12', '12e', '100', 'CT8']);
-  expect(order(['100', '7'])).toEqual(['7', '100', '2', '12', '12e', 'CT8']);
+  // 7 is not in the reply, so it follows the picks that are.
+  expect(order(['100', '7', '12'])).toEqual([
+    '12',
+    '100',
+    '7',
+    '2',
+    '12e',
+    'CT8',
+  ]);
 });

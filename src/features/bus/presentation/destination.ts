@@ -60,12 +60,3 @@ export const ownDestinationOf = (
   destinationCode && destinationCode !== destinationCodeOf(row)
     ? strings.bus.to(placeName(destinationCode, stops))
     : null;
-
-/** Where a bus goes, such as "to Bedok Int". */
-export const describeDestination = (
-  bus: NextBus | undefined,
-  stops: StopsByCode,
-): string | null =>
-  bus?.destinationCode
-    ? strings.bus.to(placeName(bus.destinationCode, stops))
-    : null;

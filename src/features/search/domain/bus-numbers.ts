@@ -1,4 +1,5 @@
 import type { Route } from '@/features/bus/domain/route-guide';
+import { compareServiceNos } from '@/features/bus/domain/service-rows';
 import type { Match } from './matcher';
 import { readQuery, type Query } from './query';
 import { SCORES } from './scores';
@@ -34,6 +35,6 @@ export function findBuses(
   const family = new RegExp(`^${number}[a-z]*$`, 'i');
   return services
     .filter(({ serviceNo }) => family.test(serviceNo))
-    .sort((a, b) => a.serviceNo.length - b.serviceNo.length)
+    .sort((a, b) => compareServiceNos(a.serviceNo, b.serviceNo))
     .map((item) => ({ item, score: SCORES.exactCode }));
 }

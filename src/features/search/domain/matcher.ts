@@ -72,7 +72,7 @@ export function* buildMatcher<T>(
       // One more than the limit is enough to know that they do not all fit.
       const most = limit + 1;
       const joined = toReading(words).required.join('');
-      for (const part of [joined, ...text.split(' ')]) {
+      for (const part of [joined, ...text.split(/[ /,()]/)]) {
         const code = readCode?.(part);
         if (code) board.reserve(withCode(code, most), SCORES.exactCode);
       }

@@ -1,7 +1,7 @@
 import { collapseSpaces } from '@/core/text';
 import { toWords } from './words';
 
-export const MIN_NAME_QUERY_LENGTH = 2;
+const MIN_NAME_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 100;
 
 export interface Query {

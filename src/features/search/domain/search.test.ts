@@ -80,6 +80,7 @@ test.each([
   ['green line', 'EWL'],
   ['the orange line', 'CCL'],
   ['ns01', 'JUR'],
+  ['EW24/NS1', 'JUR'],
   ['ew-24 jurong', 'JUR'],
   ['CE1', stationId('Bayfront')],
   ['ce 2', stationId('Marina Bay')],
@@ -97,6 +98,11 @@ test.each([
 test('every station, and every road’s stops, come first for their names', () => {
   expect(missesOf(stationCases(railNetwork.stations))).toEqual([]);
   expect(missesOf(roadCases(stops))).toEqual([]);
+});
+
+test('a station’s code brings no stops with it', () => {
+  expect(find('CE1', 'stop')).not.toEqual([]);
+  expect(find('CE1')).toEqual([stationId('Bayfront')]);
 });
 
 test('a whole number goes before one that only starts so', () => {
@@ -120,6 +126,9 @@ test.each([
   ['jurong east staton', 'JUR'],
   ['marine bay', stationId('Marina Bay')],
   ['bedok raod', '85011'],
+  ['ang mo koi', 'AMK'],
+  ['bon lay', stationId('Boon Lay')],
+  ['jurong east mtr', 'JUR'],
 ])('%p is a guess at %s', (query, id) => {
   expect([find(query)[0], outcomeOf(query)]).toEqual([id, 'guess']);
 });
@@ -131,7 +140,7 @@ test('nine in ten one-letter slips land in the top five', () => {
 
 test('nothing is guessed beside a sure match, or for a code or bus number', () => {
   expect(find('marina', 'station')).not.toContain(stationId('Marine Parade'));
-  for (const query of ['84008', 'ew42', 'bplrr', 'bus 12f', 'nr2']) {
+  for (const query of ['84008', 'ew42', 'bplrr', 'bus 12f', 'nr2', 'bus nr2']) {
     expect([query, outcomeOf(query)]).toEqual([query, 'none']);
   }
 });

@@ -1,5 +1,6 @@
 import type { BusStop } from '@/features/bus/domain/bus-stop';
 import type { Route } from '@/features/bus/domain/route-guide';
+import { readStationCode } from '@/features/rail/domain/station-code';
 import { findBuses } from './bus-numbers';
 import type { Match, Matcher } from './matcher';
 import type { Labelled, RailMatchers } from './place-matchers';
@@ -12,7 +13,7 @@ import {
   type ResultKind,
   type SearchResult,
 } from './results';
-import { LABEL_BONUS, strengthOf } from './scores';
+import { LABEL_BONUS, SCORES, strengthOf } from './scores';
 
 export const MAX_RESULTS = 50;
 
@@ -104,6 +105,11 @@ function groupsOf(
   return groups.sort((a, b) => b.strength - a.strength);
 }
 
+/** "CE1" is Bayfront, and not every stop with a word in "ce" on an Ave 1. */
+const isStationCode = (query: Query, { rail }: Sources): boolean =>
+  readStationCode(query.text) !== null &&
+  rail?.stations.find(query, 1)[0]?.score === SCORES.exactCode;
+
 /** Searches as typed, and guesses at a typo only if that finds nothing at all. */
 export function search(
   typed: string,
@@ -111,9 +117,12 @@ export function search(
   sources: Sources,
 ): Findings {
   const query = readQuery(typed);
-  const shown = filter === 'all' ? KINDS : [filter];
-  const hidden = KINDS.filter((kind) => !shown.includes(kind));
   if (!query) return { groups: [], outcome: 'none' };
+  const meant: ResultKind[] = isStationCode(query, sources)
+    ? ['station']
+    : KINDS;
+  const shown = filter === 'all' ? meant : [filter];
+  const hidden = meant.filter((kind) => !shown.includes(kind));
 
   for (const method of ['find', 'guess'] as const) {
     const groups = groupsOf(shown, query, method, sources);

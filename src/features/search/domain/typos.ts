@@ -3,8 +3,9 @@ import { isLetters, replaced } from './words';
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
-/** A shorter word is one slip away from too many others. */
-const SHORTEST_WORD = 4;
+/** On its own, a shorter word is one slip away from too many others. */
+const SHORTEST_LONE_WORD = 4;
+const SHORTEST_WORD_OF_PHRASE = 3;
 const SHORTEST_HALF_TYPED_WORD = 5;
 
 /** Bounds the work for a query in which every word is misspelt. */
@@ -31,6 +32,17 @@ function oneSlipFrom(word: string, known: Vocabulary): Set<string> {
 }
 
 /**
+ * A short word is mended where its neighbours narrow it down, as in "ang mo
+ * koi". Beside a number it may be part of a code, as in "bus nr2".
+ */
+function shortestAt(words: string[], at: number): number {
+  const phrase = words.slice(Math.max(at - 1, 0), at + 2);
+  return phrase.length > 1 && phrase.every(isLetters)
+    ? SHORTEST_WORD_OF_PHRASE
+    : SHORTEST_LONE_WORD;
+}
+
+/**
  * The queries that may have been meant, with one slip mended in a word.
  *
  * Every word that starts no known word is mended. If there is none, the slip
@@ -43,10 +55,11 @@ export function mendingsOf(
 ): string[][] {
   function mend(query: string[], at: number): string[][] {
     const word = query[at] ?? '';
-    if (word.length < SHORTEST_WORD || !isLetters(word)) return [];
+    const shortest = shortestAt(query, at);
+    if (word.length < shortest || !isLetters(word)) return [];
     const near = [...oneSlipFrom(word, known)];
     const whole = near.filter(
-      (other) => other.length >= SHORTEST_WORD && known.has(other),
+      (other) => other.length >= shortest && known.has(other),
     );
     const halfTyped = near.filter(
       (other) =>

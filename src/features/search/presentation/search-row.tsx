@@ -1,26 +1,33 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { dotted } from '@/core/strings/format';
 import { space, themedStyles } from '@/core/theme/theme';
 import { Text } from '@/core/ui/text';
 import { Touchable } from '@/core/ui/touchable';
+import { useRouteGuide } from '@/features/bus/presentation/routes-context';
+import { describeRow, testIdOf, type RowItem } from './describe-row';
 
 interface SearchRowProps {
-  testID: string;
-  name: string;
-  detail?: string;
-  onPress(): void;
+  item: RowItem;
+  /** What the user calls the place, if it is saved. */
+  label?: string;
+  onChoose(item: RowItem): void;
 }
 
 /** A name over its detail. A key draws a screenful of these, so it has no icon. */
 export function SearchRow({
-  testID,
-  name,
-  detail,
-  onPress,
+  item,
+  label,
+  onChoose,
 }: SearchRowProps): ReactElement {
+  const { name, detail } = describeRow(item, useRouteGuide());
   return (
-    <Touchable testID={testID} onPress={onPress} style={useStyles().row}>
-      <Text size="headline">{name}</Text>
+    <Touchable
+      testID={testIdOf(item)}
+      onPress={() => onChoose(item)}
+      style={useStyles().row}
+    >
+      <Text size="headline">{dotted(label, name)}</Text>
       {detail ? (
         <Text size="caption" color="secondary">
           {detail}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useReportFirstTimes } from '@/core/core-context';
+import { openBusRoute, openLine, openStation, openStop } from '@/core/links';
 import { strings } from '@/core/strings';
 import { Screen } from '@/core/ui/screen';
 import { pageStyles } from '@/core/ui/scroll-page';
@@ -9,9 +10,17 @@ import { TitleSlab } from '@/core/ui/title-slab';
 import type { SavedPlace } from '../domain/labels';
 import { withQuery } from '../domain/recent-queries';
 import type { SearchFilter } from '../domain/search';
+import type { RowItem } from './describe-row';
 import { ResultList } from './result-list';
 import { useSearchServices } from './search-context';
 import { SearchField } from './search-field';
+
+const OPEN = {
+  bus: openBusRoute,
+  line: openLine,
+  station: openStation,
+  stop: openStop,
+};
 
 interface SearchScreenProps {
   /** Their labels can be searched too. */
@@ -35,6 +44,12 @@ export function SearchScreen({
     void recentQueries.update((recent) => withQuery(recent, text));
   }
 
+  function choose(item: RowItem): void {
+    if ('query' in item) return typed.setState(item.query);
+    remember();
+    OPEN[item.kind](item.id);
+  }
+
   return (
     <Screen isTab hasField>
       <TitleSlab title={strings.tabs.search} />
@@ -50,7 +65,7 @@ export function SearchScreen({
       <ResultList
         filter={filter}
         saved={saved}
-        onOpen={remember}
+        onChoose={choose}
         onShowAll={() => setFilter('all')}
       />
       {banner}

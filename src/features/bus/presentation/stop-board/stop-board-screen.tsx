@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { goBack, openSearch } from '@/core/links';
+import { openSearch } from '@/core/links';
 import { strings } from '@/core/strings';
 import { dotted } from '@/core/strings/format';
 import { Button } from '@/core/ui/button';
@@ -61,7 +61,7 @@ export function StopBoardScreen({
       <TitleSlab
         title={saved?.label ?? name}
         subtitle={dotted(saved?.label && name, stop && code, stop?.roadName)}
-        onBack={goBack}
+        hasBack
       >
         {canSave && saveToggle}
       </TitleSlab>

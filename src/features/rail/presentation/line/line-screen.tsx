@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { goBack } from '@/core/links';
 import { strings } from '@/core/strings';
 import { space } from '@/core/theme/theme';
 import { SampleTag } from '@/core/ui/sample-tag';
@@ -28,7 +27,7 @@ export function LineScreen({ line }: { line: RailLine }): ReactElement {
       <TitleSlab
         title={line.name}
         subtitle={strings.rail.stationCount(stationCodesOf(line).length)}
-        onBack={goBack}
+        hasBack
       >
         <View style={styles.code}>
           <CodeBadge code={line.code} />

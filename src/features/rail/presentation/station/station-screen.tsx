@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { goBack } from '@/core/links';
 import { strings } from '@/core/strings';
 import { SampleTag } from '@/core/ui/sample-tag';
 import { Screen } from '@/core/ui/screen';
@@ -41,7 +40,7 @@ export function StationScreen({
       <TitleSlab
         title={station.name}
         subtitle={stationKind(network(), station)}
-        onBack={goBack}
+        hasBack
       >
         {saveToggle}
       </TitleSlab>

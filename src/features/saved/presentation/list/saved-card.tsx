@@ -3,8 +3,6 @@ import { StyleSheet } from 'react-native';
 import { openStation, openStop } from '@/core/links';
 import { strings } from '@/core/strings';
 import { space } from '@/core/theme/theme';
-import { Icon } from '@/core/ui/icon';
-import { More } from '@/core/ui/row-glyphs';
 import { Text } from '@/core/ui/text';
 import { Touchable } from '@/core/ui/touchable';
 import type { SavedItem } from '../../domain/saved-item';
@@ -43,7 +41,9 @@ export function SavedCard({ item, openSheet }: SavedCardProps): ReactElement {
         onPress={() => openSheet('menu', item)}
         style={[styles.corner, styles.top]}
       >
-        <Icon glyph={More} color="secondary" />
+        <Text color="secondary" maxFontSizeMultiplier={1}>
+          •••
+        </Text>
       </Touchable>
       {(isGone || (isStop && item.services.length === 0)) && (
         <Touchable
