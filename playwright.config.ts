@@ -10,5 +10,10 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { ...PHONE, launchOptions: CHROMIUM, timezoneId: 'Europe/London' },
+  use: {
+    ...PHONE,
+    actionTimeout: 20_000,
+    launchOptions: CHROMIUM,
+    timezoneId: 'Europe/London',
+  },
 });

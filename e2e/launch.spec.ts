@@ -32,7 +32,7 @@ test('after a launch on Saved, every other screen opens offline', async ({
   await open(page.getByLabel(/^Options for/), page.getByText('Rename'));
   await tapButton(page, 'Close');
   await open(
-    page.getByText('Hotel Grand Pacific'),
+    page.getByTestId('saved-item-01012'),
     page.getByTestId('save-toggle'),
   );
   await tapButton(page, 'Back');

@@ -2,6 +2,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { FAKE_KEY } from '../scripts/fake-feed/fake-feed';
 import { sampleRoutes } from '../scripts/fake-feed/made-up-routes';
+import { doubleTapAt, middleOf } from '../scripts/finger';
 import { savedStop } from '../test/support/saved-items';
 import { BUILDS } from './support/build-apps';
 import {
@@ -102,32 +103,30 @@ test('a double tap on "Erase all data" does not reach the sheet’s Erase', asyn
   page,
 }) => {
   await presave(page, [savedStop('01012')]);
-  await page.clock.install();
   await page.goto('/privacy');
   const button = (name) => page.getByRole('button', { name, exact: true });
+  const settle = () => expect(page.getByTestId('tap-shield')).toHaveCount(0);
 
-  // Scroll the page's button to where the sheet's will come to rest.
+  // Size the window so that the sheet's button comes to rest over the page's.
+  const spot = await middleOf(button('Erase all data'));
   await button('Erase all data').tap();
-  await button('Erase').tap({ trial: true });
-  const box = await button('Erase').boundingBox();
-  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  await settle();
+  const { y } = await middleOf(button('Erase'));
   await button('Cancel').tap();
-  await button('Erase all data').tap({ trial: true });
-  await button('Erase all data').evaluate((element, top) => {
-    element.closest('div[tabindex="0"]').scrollTop +=
-      element.getBoundingClientRect().y - top;
-  }, box.y);
+  await settle();
+  await page.setViewportSize({
+    width: 390,
+    height: Math.round(844 - y + spot.y),
+  });
+  await page.reload();
+  await button('Erase all data').waitFor();
 
-  // The page's clock is stepped, so that a busy machine cannot widen the gap.
-  await page.clock.pauseAt(Date.now() + 10_000);
-  await page.touchscreen.tap(x, y);
-  await page.clock.runFor(300);
-  await page.touchscreen.tap(x, y);
-  await page.clock.resume();
-  await button('Erase').tap({ trial: true });
+  await doubleTapAt(page, spot, 280);
+  await button('Erase').waitFor();
+  await settle();
   expect(await storedRefIds(page)).toEqual(['01012']);
 
-  await page.touchscreen.tap(x, y);
+  await page.touchscreen.tap(spot.x, spot.y);
   await expect(page.getByText('All data erased')).toBeVisible();
 });
 

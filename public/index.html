@@ -20,6 +20,10 @@
       #root {
         display: flex;
       }
+      /* Or a swipe that misses a card would go back or forward in history. */
+      div {
+        touch-action: pan-y pinch-zoom;
+      }
       /*
         The router takes a covered screen out of layout, so a list there would
         measure itself as empty and lose its place. Here a covered screen or

@@ -8,7 +8,7 @@ import {
 } from '../../test/support/saved-items';
 import { expect, presave, storedRefIds, test } from '../support/fixtures';
 import type { Model } from './model';
-import { cardBoxes, MOVES, noteTouchedCards, undo } from './moves';
+import { cardBoxes, MOVES, watchTouches, undo } from './moves';
 
 const SEEDS = Number(process.env.MONKEY_SEEDS ?? 1);
 const BURSTS = Number(process.env.MONKEY_BURSTS ?? 8);
@@ -58,7 +58,7 @@ for (let seed = 1; seed <= SEEDS; seed++) {
     const random = seededRandom(seed * 7919);
     const below = (limit) => Math.floor(random() * limit);
     const monkey = { page, below, lastY: 0 };
-    await noteTouchedCards(page);
+    await watchTouches(page);
     await presave(page, ITEMS);
     await page.goto('/saved');
     await waitForGestures(page);

@@ -11,9 +11,11 @@ export interface Monkey {
   lastY: number;
 }
 
-/** Notes the card under each touch, which only the page can know in time. */
-export const noteTouchedCards = (page) =>
-  page.addInitScript(() =>
+/** Counts clicks, and notes the card under each touch, which only the page can know in time. */
+export const watchTouches = (page) =>
+  page.addInitScript(() => {
+    window.clicks = 0;
+    addEventListener('click', () => (window.clicks += 1), true);
     addEventListener(
       'pointerdown',
       ({ target }) => {
@@ -21,8 +23,8 @@ export const noteTouchedCards = (page) =>
         window.touched = card?.dataset.testid.slice('saved-item-'.length);
       },
       true,
-    ),
-  );
+    );
+  });
 
 const touchedCard = (page) => page.evaluate(() => window.touched);
 
@@ -73,7 +75,7 @@ async function drag(monkey: Monkey): Promise<Change> {
   const finger = await touchAnyCard(monkey);
   const refId = await touchedCard(page);
   const lifted = page.getByTestId('lifted-card');
-  const isLifted = await lifted.waitFor({ timeout: 3000 }).then(
+  const isLifted = await lifted.waitFor({ timeout: 2000 }).then(
     () => true,
     () => false,
   );
@@ -98,10 +100,17 @@ async function drag(monkey: Monkey): Promise<Change> {
   return moving(refId, (order) => order.indexOf(target.refId));
 }
 
+/** Chromium spends a tap on stopping a fling, so this taps until it makes a click. */
 async function tapOnceOrTwice({ page, below }: Monkey, target): Promise<void> {
-  if (below(2)) return target.tap();
-  await target.tap({ trial: true });
-  await doubleTapAt(page, await middleOf(target), 40 + below(260));
+  const gapMs = below(2) && 40 + below(260);
+  const clicks = () => page.evaluate(() => window.clicks);
+  const before = await clicks();
+  await expect(page.getByTestId('tap-shield')).toHaveCount(0);
+  await expect(async () => {
+    if (gapMs) await doubleTapAt(page, await middleOf(target), gapMs);
+    else await target.tap();
+    await expect.poll(clicks, { timeout: 1000 }).toBeGreaterThan(before);
+  }).toPass({ timeout: 15_000 });
 }
 
 /** Taps aim at a card by its name, so they wait for one that is going to go. */

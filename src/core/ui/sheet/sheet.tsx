@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useId, type ReactElement } from 'react';
 import { SETTLE_MS } from '../tap-shield';
 import { useSystemBack } from '../use-system-back';
 import { useCover } from './sheet-host';
@@ -25,6 +25,8 @@ function ShownSheet({ waitsForReturn, ...panel }: SheetProps): ReactElement {
   const { control } = panel;
   const isInView = useIsFocused();
   const cover = useCover();
+  // The portal keys nothing, so a sheet would inherit the state of one that left.
+  const key = useId();
 
   useEffect(() => (isInView ? cover() : undefined), [isInView, cover]);
 
@@ -45,7 +47,7 @@ function ShownSheet({ waitsForReturn, ...panel }: SheetProps): ReactElement {
 
   return (
     <Portal>
-      <SheetPanel {...panel} isHidden={!isInView} />
+      <SheetPanel key={key} {...panel} isHidden={!isInView} />
     </Portal>
   );
 }

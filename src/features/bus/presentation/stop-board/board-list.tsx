@@ -68,7 +68,7 @@ export function BoardList({
       refreshControl={<RefreshControl {...pull} />}
       maintainVisibleContentPosition={HOLD_STILL}
       keyboardDismissMode="on-drag"
-      style={styles.list}
+
       contentContainerStyle={styles.content}
     >
       <View style={styles.heading}>
@@ -116,8 +116,6 @@ export function BoardList({
 }
 
 const styles = StyleSheet.create({
-  // The side line's touch target takes up the title slab's margin.
-  list: { marginTop: -6 },
   content: { paddingHorizontal: space.side },
   heading: { paddingBottom: space.s },
   message: { paddingTop: space.s },

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, type View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
+import { findPlace } from '../../domain/saved-item';
 import { useSaved } from '../saved-context';
 import { useNamer } from '../use-place-name';
 import { startDrag } from './drag';
@@ -42,7 +43,9 @@ export function GestureLayer({
   useEffect(() => () => hold.setState(null), [hold]);
 
   const findCard = (y: number): TouchedCard | undefined =>
-    list.current && !hold.getState() ? cardAt(list.current, y) : undefined;
+    list.current ? cardAt(list.current, y) : undefined;
+  const isFree = ({ item }: TouchedCard): boolean =>
+    !hold.getState() && Boolean(findPlace(saved.store.getState().items, item));
 
   return (
     <>
@@ -57,6 +60,7 @@ export function GestureLayer({
           minDist={OUT_OF_REACH}
           maxPointers={1}
           findCard={findCard}
+          isFree={isFree}
           onStart={(card) => startDrag(card, hold, saved)}
         />
         <PanOver
@@ -66,6 +70,7 @@ export function GestureLayer({
           failOffsetY={[-10, 10]}
           maxPointers={1}
           findCard={findCard}
+          isFree={isFree}
           onStart={({ item }) =>
             startSwipe(item, hold, () =>
               saved.remove(item, namesOf(item).title),

@@ -28,6 +28,8 @@ interface PanOverProps extends PanGestureHandlerProps {
   view: RefObject<View | null>;
   /** Asked as the finger lands, since cards may move before the pan starts. */
   findCard(y: number): TouchedCard | undefined;
+  /** Asked as the pan starts, when the last gesture may have ended or deleted the card. */
+  isFree(card: TouchedCard): boolean;
   onStart(card: TouchedCard): Pan;
 }
 
@@ -40,6 +42,7 @@ interface PanOverProps extends PanGestureHandlerProps {
 export function PanOver({
   view,
   findCard,
+  isFree,
   onStart,
   ...criteria
 }: PanOverProps): ReactElement {
@@ -51,7 +54,7 @@ export function PanOver({
     if (state === State.BEGAN) card.current = findCard(y);
     pan.current?.end(nativeEvent, state === State.END);
     pan.current =
-      state === State.ACTIVE && card.current
+      state === State.ACTIVE && card.current && isFree(card.current)
         ? onStart(card.current)
         : undefined;
   }
