@@ -113,9 +113,11 @@ async function tapOnceOrTwice({ page, below }: Monkey, target): Promise<void> {
   }).toPass({ timeout: 15_000 });
 }
 
-/** Taps aim at a card by its name, so they wait for one that is going to go. */
+/** Taps aim at things by name, so they wait for a swiped card to go. */
+const endOfSwipe = (page) => expect(page.getByText('Delete')).toHaveCount(0);
+
 async function stillCard(monkey: Monkey) {
-  await expect(monkey.page.getByText('Delete')).toHaveCount(0);
+  await endOfSwipe(monkey.page);
   const { refId } = await anyCard(monkey);
   return { refId, card: monkey.page.getByTestId(`saved-item-${refId}`) };
 }
@@ -146,6 +148,7 @@ async function openAndReturn(monkey: Monkey): Promise<Change> {
 
 /** The notice may expire under the finger, so an Undo is never sure to work. */
 export async function undo({ page }: Monkey): Promise<Change> {
+  await endOfSwipe(page);
   const button = page.getByRole('button', { name: 'Undo' });
   await button.tap({ timeout: 1000 }).catch(() => {});
   return undoing;
