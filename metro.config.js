@@ -39,6 +39,8 @@ const UNUSED_IMPORTS = {
   zod: /\/(locales\/index|[\w-]*json-schema[\w-]*|compile|(de)?serialize)\.c?js$/,
   // A 1 MB icon font for native tabs.
   'expo-router': /^expo-symbols$/,
+  // Lists that `Animated` would load at launch.
+  'react-native-web': /\/Animated(Flat|Section)List$/,
 };
 config.resolver.resolveRequest = (context, name, platform) =>
   UNUSED_IMPORTS[packageOf(context.originModulePath)]?.test(name)

@@ -9,7 +9,7 @@ const onPath = (name: string): string | undefined =>
     .find((path) => existsSync(path));
 
 /** The system's Chromium, if any, and unable to reach any other machine. */
-export const CHROMIUM: LaunchOptions = {
+export const CHROMIUM: LaunchOptions & { args: string[] } = {
   executablePath:
     process.env.CHROMIUM_PATH ??
     onPath('chromium') ??

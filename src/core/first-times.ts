@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { afterPaint } from './after-paint';
 
 /** The end of launch. All work that can wait, waits for it. */
 export interface FirstTimes {
@@ -16,7 +17,7 @@ export function createFirstTimes(): FirstTimes {
     report() {
       if (store.getState()) return;
       // The times are painted before the waiting work takes the thread.
-      requestAnimationFrame(() => setTimeout(() => store.setState(true)));
+      afterPaint(() => setTimeout(() => store.setState(true)));
     },
   };
 }

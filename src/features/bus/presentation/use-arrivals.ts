@@ -5,14 +5,13 @@ import { useCore, useIsOnline, useReportFirstTimes } from '@/core/core-context';
 import { formatMoment } from '@/core/time';
 import type { BusArrival } from '../domain/bus-arrival';
 import { freshnessOf, type Freshness } from '../domain/freshness';
-import { serviceRows, type ServiceRow } from '../domain/service-rows';
 import { useBus } from './bus-context';
 
 export interface ShownArrivals {
   status: Freshness['status'];
   /** Empty when nothing is young enough to show. */
   services: BusArrival[];
-  rows: ServiceRow[];
+
   /** The feed says, freshly and more than once, that nothing is running. */
   isOutOfService: boolean;
   /** When the last good reply came, in Singapore time. */
@@ -22,10 +21,7 @@ export interface ShownArrivals {
 const NO_SERVICES: BusArrival[] = [];
 
 /** Reads a stop's arrivals from the shared store. It asks for nothing. */
-export function useArrivals(
-  code: string,
-  picked?: readonly string[],
-): ShownArrivals {
+export function useArrivals(code: string): ShownArrivals {
   const arrivals = useStore(useBus().arrivals.store, (all) => all.get(code));
   const reply = arrivals?.reply;
   const isOnline = useIsOnline();
@@ -38,8 +34,8 @@ export function useArrivals(
     isEqual,
   );
   const services = reply && isUsable ? reply.services : NO_SERVICES;
-  const rows = serviceRows(services, picked);
+
   useReportFirstTimes(status !== 'waiting');
   const isOutOfService = status === 'live' && reply?.services.length === 0;
-  return { status, services, rows, isOutOfService, updatedAt };
+  return { status, services, isOutOfService, updatedAt };
 }

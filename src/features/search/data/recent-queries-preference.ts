@@ -1,14 +1,16 @@
-import * as z from 'zod/mini';
 import { createPreference, type Preference } from '@/core/preference';
 import type { Storage } from '@/core/storage';
-import { validRows } from '@/core/validation';
 import type { RecentQuery } from '../domain/recent-queries';
+
+// Checked by hand, as loading zod here would hold up the launch's first request.
+const isRecentQuery = (row: Partial<RecentQuery> | null): row is RecentQuery =>
+  typeof row?.text === 'string' && typeof row.at === 'string';
 
 export const createRecentQueries = (
   storage: Storage,
 ): Preference<RecentQuery[]> =>
   createPreference(storage, 'recent-queries', (stored) =>
     stored.ok && Array.isArray(stored.value)
-      ? validRows(z.object({ text: z.string(), at: z.string() }), stored.value)
+      ? stored.value.filter(isRecentQuery)
       : [],
   );

@@ -33,6 +33,9 @@ type Line = string | RowItem;
 /** Rows of every kind are one type, so that they are all recycled. */
 const typeOf = (line: Line): string => typeof line;
 
+/** Every key redraws every row, so only about one is drawn out of view. */
+const MARGIN = 30;
+
 interface ResultListProps {
   filter: SearchFilter;
   saved: readonly SavedPlace[];
@@ -78,6 +81,7 @@ export function ResultList({
       testID="search-results"
       data={query ? found : suggestions}
       getItemType={typeOf}
+      drawDistance={MARGIN}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
           <SectionTitle>{item}</SectionTitle>

@@ -12,6 +12,7 @@ import { Message } from '@/core/ui/message';
 import { Row } from '@/core/ui/row';
 import { pageStyles, ScrollPage } from '@/core/ui/scroll-page';
 import { Shimmer } from '@/core/ui/shimmer';
+import { useDrawnCount } from '@/core/ui/use-drawn-count';
 import type { PullToRefresh } from '@/core/ui/use-pull-to-refresh';
 import { destinationCodeOf, type ServiceRow } from '../../domain/service-rows';
 import { LtaCredit } from '../lta-credit';
@@ -22,7 +23,6 @@ import { FilterField } from './filter-field';
 import { FilterNote } from './filter-note';
 import { SideLine } from './side-line';
 import { useBoardFilter, type FindStops } from './use-board-filter';
-import { useDrawnCount } from './use-drawn-count';
 
 /**
  * What is first in view stays put when a service above it comes or goes. At the

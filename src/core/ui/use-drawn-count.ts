@@ -1,4 +1,5 @@
 import { startTransition, useEffect, useState } from 'react';
+import { afterPaint } from '../after-paint';
 
 const FIRST_ROWS = 5;
 
@@ -9,8 +10,9 @@ const FIRST_ROWS = 5;
 export function useDrawnCount(rowCount: number): number {
   const [count, setCount] = useState(FIRST_ROWS);
   useEffect(() => {
+    if (count >= rowCount) return;
     // The second batch, 12 rows, fills a tall phone.
-    if (count < rowCount) startTransition(() => setCount(2 * count + 2));
+    return afterPaint(() => startTransition(() => setCount(2 * count + 2)));
   }, [count, rowCount]);
   return count;
 }
