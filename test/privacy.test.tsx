@@ -119,8 +119,11 @@ test('a route list that was on its way during an erase is not stored', async () 
   feed.routes = sampleRoutes();
   feed.pageSize = 20;
   feed.delayMs = 2000;
-  await launch('/privacy');
-  while (!calls.some(({ url }) => url.includes('BusRoutes'))) await wait(1000);
+  await launch('/search');
+  await open('/privacy');
+  await wait(12_000);
+  expect(calls.at(-1).url).toContain('BusRoutes');
+  expect(phone.storage.has('routes.lta')).toBe(false);
   // Only the new app, which starts again from the stops, meets this fault.
   feed.intercept = ({ pathname }) =>
     pathname.endsWith('Stops') ? [503, ''] : undefined;

@@ -181,7 +181,7 @@ test('a stop is "no longer listed" only against a whole list, and can return', a
   feed.fault = null;
   await relaunch('/saved');
   expect(cardOf('27381')).toHaveTextContent(
-    'Old name27381Stop no longer listedDelete',
+    'Old name27381Stop no longer listed•••Delete',
   );
 
   feed.stops.push({

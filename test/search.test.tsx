@@ -81,7 +81,13 @@ test('the last 10 queries survive a relaunch, and can be cleared', async () => {
   }
   await wait();
   await relaunch('/search');
-  expect(rows('recent-query').map(textOf).join('')).toBe('Kjihgfedcb');
+  const listed = () => rows('recent-query').map(textOf).join('');
+  expect(listed()).toMatch(/^Kjihg/);
+  fireEvent.scroll(screen.getByTestId('search-results'), {
+    nativeEvent: { contentOffset: { x: 0, y: 500 } },
+  });
+  await wait();
+  expect(listed()).toMatch(/gfedcb$/);
   await tap('Clear recent searches');
   expect(rows('recent-query')).toEqual([]);
 

@@ -1,4 +1,4 @@
-// Stands in for native code only. Everything above it is the real app.
+// Stands in for native code, the sheet's slide and lists' measuring. The rest is real.
 import 'react-native-gesture-handler/jestSetup';
 import { listen as mockListen, phone as mockPhone, resetPhone } from './phone';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import sample from '@/features/bus/data/sample-buses.json';
 import { nearestStops } from '../nearest-stops';
 import { pinAt, placeNames } from './names';

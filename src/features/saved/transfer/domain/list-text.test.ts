@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parseLabel } from '../../domain/label';
 import { MAX_TEXT_LENGTH, readListText, writeListText } from './list-text';
 
