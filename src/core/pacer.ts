@@ -7,6 +7,8 @@ const PAGE_GAP_MS = 200;
 
 /** The gap before every page, for a while after the feed has refused a call. */
 const WARY_GAP_MS = 500;
+/** The same before a card's times. It is the shorter, so that cards go first. */
+const WARY_CARD_GAP_MS = 400;
 const WARY_FOR_MS = MINUTE;
 
 /** A page gives way to times for so long, so that hung ones cannot starve it. */
@@ -23,6 +25,8 @@ export interface Pacer {
   inTurn<T>(call: Call<T>, isHurried: boolean): Promise<Result<T>>;
   /** Whether the feed has refused a call lately. */
   isWary(): boolean;
+  /** How long a card must wait, so that its call makes no burst; 0 or less is now. */
+  waitForCard(): number;
 }
 
 export function createPacer(clock: Pick<Clock, 'steady'>): Pacer {
@@ -49,6 +53,8 @@ export function createPacer(clock: Pick<Clock, 'steady'>): Pacer {
 
   return {
     isWary,
+    waitForCard: () =>
+      isWary() ? calledAt + WARY_CARD_GAP_MS - clock.steady() : 0,
     first(call) {
       timesOut += 1;
       return send(call).finally(() => (timesOut -= 1));

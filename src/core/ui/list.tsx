@@ -25,6 +25,7 @@ interface ListProps<T> extends FlashListProps<T> {
 export function List<T>({ data, ...props }: ListProps<T>): ReactElement {
   const hasMargin = useIsAfterFirstTimes();
   // FlashList shows nothing until it has measured all that it was given.
+  // The count cannot be deferred: FlashList throws if its render is interrupted.
   const drawnCount = useDrawnCount(data.length);
 
   return (

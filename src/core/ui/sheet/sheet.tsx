@@ -1,6 +1,6 @@
-import { Portal } from '@gorhom/portal';
+import { usePortal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useId, type ReactElement } from 'react';
+import { useEffect, useId, useLayoutEffect, type ReactElement } from 'react';
 import { SETTLE_MS } from '../tap-shield';
 import { useSystemBack } from '../use-system-back';
 import { useCover } from './sheet-host';
@@ -21,12 +21,12 @@ export function Sheet(props: SheetProps): ReactElement | null {
   return props.control.phase === 'closed' ? null : <ShownSheet {...props} />;
 }
 
-function ShownSheet({ waitsForReturn, ...panel }: SheetProps): ReactElement {
+function ShownSheet({ waitsForReturn, ...panel }: SheetProps): null {
   const { control } = panel;
   const isInView = useIsFocused();
   const cover = useCover();
-  // The portal keys nothing, so a sheet would inherit the state of one that left.
-  const key = useId();
+  const { updatePortal, removePortal } = usePortal();
+  const name = useId();
 
   useEffect(() => (isInView ? cover() : undefined), [isInView, cover]);
 
@@ -45,9 +45,14 @@ function ShownSheet({ waitsForReturn, ...panel }: SheetProps): ReactElement {
     return true;
   }, isInView);
 
-  return (
-    <Portal>
-      <SheetPanel key={key} {...panel} isHidden={!isInView} />
-    </Portal>
-  );
+  // The library's `Portal` draws a moment later, which lets a second tap in. It
+  // also keys nothing, so a sheet would inherit the state of one that left.
+  useLayoutEffect(() => {
+    updatePortal(
+      name,
+      <SheetPanel key={name} {...panel} isHidden={!isInView} />,
+    );
+  });
+  useLayoutEffect(() => () => removePortal(name), [name, removePortal]);
+  return null;
 }

@@ -206,6 +206,23 @@ describe('no good reply is lost', () => {
     expect(shown('a')).toEqual(['live', '1']);
   });
 
+  test('cards spread out after a refused burst, and are not refused again', async () => {
+    let calls = [];
+    let refusals = 0;
+    const { arrivals, shown } = setUp(() => {
+      calls = [...calls.filter((at) => at > Date.now() - 1000), Date.now()];
+      if (calls.length <= 3) return running('1');
+      refusals += 1;
+      return DOWN;
+    });
+    const codes = [...'abcdefgh'];
+    arrivals.watch(codes, 'card');
+    await pass(4000);
+    expect(codes.map(shown)).toEqual(codes.map(() => ['live', '1']));
+    await pass(5 * MINUTE);
+    expect(refusals).toBe(1);
+  });
+
   test('a long outage is asked less often, and ends within 30 s of the feed', async () => {
     let reply = () => DOWN;
     const { arrivals, requests, shown } = setUp(() => reply());

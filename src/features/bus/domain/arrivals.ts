@@ -106,10 +106,14 @@ export function createArrivals(
     const inOrder = [...polls].sort(([, a], [, b]) => compareTurns(a, b));
     let room = MAX_CARD_REQUESTS - requestsOut().length;
     for (const [code, poll] of inOrder) {
-      const wait = waitFor(poll, now);
+      const isBoard = poll.wantedBy.board > 0;
+      const wait = Math.max(
+        waitFor(poll, now),
+        isBoard ? 0 : pacer.waitForCard(),
+      );
       if (isForgettable(poll, now)) polls.delete(code);
       else if (wait > 0) nextWait = Math.min(nextWait, wait);
-      else if (room-- > 0 || poll.wantedBy.board > 0) ask(code, poll);
+      else if (room-- > 0 || isBoard) ask(code, poll);
     }
     if (nextWait < Infinity) timer = setTimeout(askWhatIsDue, nextWait);
   }

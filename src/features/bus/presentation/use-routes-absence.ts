@@ -4,8 +4,11 @@ import { useRoutesState } from './routes-context';
 
 /** Why there are no bus routes, or `null` once they have loaded. */
 export function useRoutesAbsence(): string | null {
-  const { status } = useRoutesState();
+  const state = useRoutesState();
   const isOnline = useIsOnline();
-  if (status === 'ready') return null;
-  return isOnline ? strings.routes[status] : strings.routes.offline;
+  if (state.status === 'ready') return null;
+  const mayBeStored = state.status === 'loading' && !state.isDownloading;
+  return isOnline || mayBeStored
+    ? strings.routes[state.status]
+    : strings.routes.offline;
 }

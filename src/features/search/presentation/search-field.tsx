@@ -4,6 +4,7 @@ import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { strings } from '@/core/strings';
+import { useTextScale } from '@/core/theme/theme';
 import { Icon } from '@/core/ui/icon';
 import { IconButton } from '@/core/ui/icon-button';
 import { TextField } from '@/core/ui/text-field';
@@ -13,6 +14,7 @@ export function SearchField({ onSubmit }: { onSubmit(): void }): ReactElement {
   const { typed } = useSearchServices();
   const value = useStore(typed);
   const input = useRef<TextInput>(null);
+  const hasRoom = useTextScale() < 1.2;
 
   function clear(): void {
     typed.setState('');
@@ -24,7 +26,7 @@ export function SearchField({ onSubmit }: { onSubmit(): void }): ReactElement {
       ref={input}
       testID="search-field"
       label={strings.search.field}
-      placeholder={strings.search.placeholder}
+      placeholder={hasRoom ? strings.search.placeholder : strings.tabs.search}
       value={value}
       onChangeText={(text) => typed.setState(text)}
       onSubmitEditing={onSubmit}

@@ -80,7 +80,7 @@ export function ServiceLine({
     buses.length === 0 || (buses.length === 1 && !isStacked);
   const isRemarkBelow = remark !== null && !remarkFitsBeside;
   // The destination's lines are limited so that the row keeps its height when routes load.
-  const lines = isStacked ? undefined : isRemarkBelow ? 1 : 2;
+  const lines = isStacked || ride ? undefined : isRemarkBelow ? 1 : 2;
 
   const content = (
     <>

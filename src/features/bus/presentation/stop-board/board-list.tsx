@@ -53,7 +53,7 @@ export function BoardList({
   const query = useDeferredValue(typed.trim());
   const filtered = useBoardFilter(code, arrivals.rows, query, findStops);
   const layout = useRowLayout('page');
-  const drawnCount = useDrawnCount(filtered.rows.length);
+  const drawnCount = useDeferredValue(useDrawnCount(filtered.rows.length));
 
   const openRoute = (row: ServiceRow): void =>
     openBusRoute(
