@@ -3,7 +3,14 @@ import { sampleRoutes } from '../scripts/fake-feed/made-up-routes';
 import { swipe } from '../scripts/finger';
 import { northOfBugis } from '../test/support/phone';
 import { savedStop } from '../test/support/saved-items';
-import { expect, presave, tapButton, test } from './support/fixtures';
+import {
+  expect,
+  idsOf,
+  presave,
+  tapButton,
+  tapTab,
+  test,
+} from './support/fixtures';
 
 const boxesOf = (items) =>
   items.evaluateAll((all) =>
@@ -122,4 +129,18 @@ test('a map whose library failed to load is tried again', async ({ page }) => {
   await page.getByText('The map is not available.').waitFor();
   await page.getByTestId('map-preview').locator('canvas').waitFor();
   await expect(page.getByText('The map is not available.')).toBeHidden();
+});
+
+test('Nearby follows a move, also after a visit to another tab', async ({
+  page,
+  context,
+}) => {
+  const nearest = expect.poll(async () => (await idsOf(page, 'stop-card-'))[0]);
+  await page.goto('/');
+  await nearest.toBe('01039');
+  await tapTab(page, 'Alerts');
+  await tapTab(page, 'Nearby');
+  await page.waitForTimeout(500);
+  await context.setGeolocation({ latitude: 1.29685, longitude: 103.85254 });
+  await nearest.toBe('01012');
 });

@@ -84,3 +84,17 @@ test('text follows a size that changes while the app runs', async ({
     await expect(text).toHaveCSS('font-size', size);
   }
 });
+
+test('the browser’s Back keeps what the app knew, and its place', async ({
+  page,
+  feed,
+}) => {
+  await page.goto('/');
+  await expect(page.getByTestId('stop-card-01039')).toContainText('1 min');
+  feed.fault = 'hang';
+  await tapTab(page, 'Saved');
+  await expect(page).toHaveURL('/saved');
+  await page.goBack();
+  await expect(page.getByTestId('stop-card-01039')).toContainText('1 min');
+  await expect(page).toHaveURL('/');
+});

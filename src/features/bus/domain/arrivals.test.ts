@@ -219,8 +219,10 @@ describe('no good reply is lost', () => {
     arrivals.watch(codes, 'card');
     await pass(4000);
     expect(codes.map(shown)).toEqual(codes.map(() => ['live', '1']));
+    expect(refusals).toBeGreaterThan(0);
+    refusals = 0;
     await pass(5 * MINUTE);
-    expect(refusals).toBe(1);
+    expect(refusals).toBe(0);
   });
 
   test('a long outage is asked less often, and ends within 30 s of the feed', async () => {
