@@ -1,5 +1,5 @@
-// The app's only network calls. Lint keeps them here, so that the privacy
-// promise can be checked by reading one file.
+// Every request but the map's tiles goes through here. Lint keeps it so, which
+// makes the privacy promise easy to check.
 import { failure, success, type Result } from './result';
 import { SECOND } from './time';
 

@@ -1,13 +1,12 @@
 // Which timetable applies, for buses and trains alike.
 import { PUBLIC_HOLIDAYS } from './public-holidays';
-import { DAY, HOUR, MINUTE } from './time';
+import { DAY, HOUR, MINUTE, SINGAPORE_OFFSET } from './time';
 
 export const DAY_TYPES = ['weekday', 'saturday', 'sunday_holiday'] as const;
 export type DayType = (typeof DAY_TYPES)[number];
 
 /** Buses and trains rest from about 02:30 to 04:30, so the day turns between. */
 const TURNS_AT_HOUR = 4;
-const SINGAPORE_OFFSET = 8 * HOUR;
 const SATURDAY = 6;
 const SUNDAY = 0;
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useIsOnline } from '@/core/core-context';
 import { strings } from '@/core/strings';
 import { Button } from '@/core/ui/button';
 import { Message } from '@/core/ui/message';
@@ -8,16 +7,16 @@ import {
   useRoutes,
   useRoutesState,
 } from '@/features/bus/presentation/routes-context';
+import { useRoutesNeedNetwork } from '@/features/bus/presentation/use-routes-absence';
 
 /** Says why there are no routes yet. */
 export function RoutesStatus(): ReactElement {
   const { retry } = useRoutes();
   const state = useRoutesState();
-  const isOnline = useIsOnline();
+  const needNetwork = useRoutesNeedNetwork();
   const text = strings.routes;
 
-  const isOpening = state.status === 'loading' && !state.isDownloading;
-  if (!isOnline && !isOpening) {
+  if (needNetwork) {
     return <Message title={text.offline} detail={text.page.offlineDetail} />;
   }
   if (state.status === 'failed') {

@@ -4,7 +4,7 @@ import type { BusStop } from './bus-stop';
 
 export interface StopsPage {
   stops: BusStop[];
-  /** How many rows were sent, unreadable ones included. 0 ends the list. */
+  /** How many rows were sent, unreadable ones included. */
   rowCount: number;
 }
 

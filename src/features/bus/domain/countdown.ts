@@ -6,7 +6,7 @@ import type { ServiceRow } from './service-rows';
 const GONE_BELOW_MINUTES = -1;
 
 /** A longer wait means a wrong clock or a damaged reply, not a bus. */
-const LONGEST_WAIT_MINUTES = 999;
+export const LONGEST_WAIT_MINUTES = 999;
 
 export interface ComingBus {
   bus: NextBus;

@@ -3,6 +3,7 @@ import { FEED_TIMEOUT_MS } from '@/core/http';
 import type { Result } from '@/core/result';
 import { MINUTE, SECOND } from '@/core/time';
 import type { BusArrival } from './bus-arrival';
+import { LONGEST_WAIT_MINUTES } from './countdown';
 
 /** Rows go at this age. */
 export const REPLY_LIFETIME_MS = 5 * MINUTE;
@@ -15,7 +16,7 @@ const EMPTY_CONFIRM_MS = SECOND;
 
 /** A running feed times no bus this long ago, or this far ahead. */
 const LONG_GONE_MS = 3 * MINUTE;
-const FAR_AHEAD_MS = 999 * MINUTE;
+const FAR_AHEAD_MS = LONGEST_WAIT_MINUTES * MINUTE;
 
 /** Only a reply that waited out the phone's sleep can take longer. */
 const SLOWEST_REPLY_MS = 2 * FEED_TIMEOUT_MS;

@@ -2,13 +2,18 @@ import { useIsOnline } from '@/core/core-context';
 import { strings } from '@/core/strings';
 import { useRoutesState } from './routes-context';
 
-/** Why there are no bus routes, or `null` once they have loaded. */
-export function useRoutesAbsence(): string | null {
+/** The phone is offline, and has no stored routes to fall back on. */
+export function useRoutesNeedNetwork(): boolean {
   const state = useRoutesState();
   const isOnline = useIsOnline();
-  if (state.status === 'ready') return null;
   const mayBeStored = state.status === 'loading' && !state.isDownloading;
-  return isOnline || mayBeStored
-    ? strings.routes[state.status]
-    : strings.routes.offline;
+  return !isOnline && state.status !== 'ready' && !mayBeStored;
+}
+
+/** Why there are no bus routes, or `null` once they have loaded. */
+export function useRoutesAbsence(): string | null {
+  const { status } = useRoutesState();
+  const needNetwork = useRoutesNeedNetwork();
+  if (status === 'ready') return null;
+  return strings.routes[needNetwork ? 'offline' : status];
 }

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { SECOND } from '@/core/time';
+import { backOff, SECOND } from '@/core/time';
 import type { Edit, Items } from './edits';
 import type { LockReason, SavedStorage, StoredList } from './saved-storage';
 
@@ -55,7 +55,7 @@ export function keepList(
   const waiting: Edit[] = [];
   let lastSync = Promise.resolve();
   let retry: ReturnType<typeof setTimeout> | undefined;
-  let retryMs = FIRST_RETRY_MS;
+  let failedWrites = 0;
 
   function show(stored: Extract<StoredList, { ok: true }>): void {
     const { items, damagedCount } = getState();
@@ -80,12 +80,13 @@ export function keepList(
     if (signal.aborted) return;
     if (stored.ok) {
       waiting.splice(0, edits.length);
-      retryMs = FIRST_RETRY_MS;
+      failedWrites = 0;
       return show(stored);
     }
     setState({ unstoredCount: edits.length });
-    retry = setTimeout(sync, retryMs);
-    retryMs = Math.min(retryMs * 2, SLOWEST_RETRY_MS);
+    failedWrites += 1;
+    const wait = backOff(failedWrites, FIRST_RETRY_MS, SLOWEST_RETRY_MS);
+    retry = setTimeout(sync, wait);
   }
 
   function sync(): Promise<void> {

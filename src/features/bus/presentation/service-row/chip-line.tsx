@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Row } from '@/core/ui/row';
 import type { ServiceRow } from '../../domain/service-rows';
 import type { StopRows } from '../use-service-rows';
@@ -9,8 +9,6 @@ interface ChipLineProps {
   rows: ServiceRow[];
   stopCode: string;
   arrivals: StopRows;
-  /** Follows the last chip. */
-  children?: ReactNode;
 }
 
 /** Chips side by side in a card, wrapping when they must. */
@@ -18,7 +16,6 @@ export function ChipLine({
   rows,
   stopCode,
   arrivals: { status, isLoading },
-  children,
 }: ChipLineProps): ReactElement {
   const { isTight, isStacked } = useRowLayout('card');
   // Three fit a narrow card only when squeezed. With large text they wrap anyway.
@@ -36,7 +33,6 @@ export function ChipLine({
           isLoading={isLoading}
         />
       ))}
-      {children}
     </Row>
   );
 }

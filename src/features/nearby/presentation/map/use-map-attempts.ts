@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { MINUTE, SECOND } from '@/core/time';
+import { backOff, MINUTE, SECOND } from '@/core/time';
 
 const FIRST_RETRY_MS = 2 * SECOND;
 
@@ -19,7 +19,7 @@ export function useMapAttempts(): MapAttempts {
 
   useEffect(() => {
     if (lastFailed === null) return;
-    const delay = Math.min(FIRST_RETRY_MS * 2 ** lastFailed, MINUTE);
+    const delay = backOff(lastFailed + 1, FIRST_RETRY_MS, MINUTE);
     const timer = setTimeout(() => setCount(lastFailed + 1), delay);
     return () => clearTimeout(timer);
   }, [lastFailed]);
