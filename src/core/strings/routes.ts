@@ -48,7 +48,7 @@ export const routes = {
   lastBus: (time: string): string => `Last bus ${time}`,
   notRunning: (next: FirstBus | null): string =>
     dotted('Not running', next && firstBus(next)),
-  mayBeDown: 'Buses should be running now, so live times may be down.',
+  mayBeDown: 'Buses should be running; live times may be down.',
 
   page: {
     title: (serviceNo: string): string => `Bus ${serviceNo}`,
