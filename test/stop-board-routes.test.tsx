@@ -1,4 +1,4 @@
-import { within } from 'expo-router/testing-library';
+import { fireEvent, within } from 'expo-router/testing-library';
 import { wireBus, wireService } from '../scripts/fake-feed/wire';
 import {
   addHarbourRoad,
@@ -97,6 +97,15 @@ test('"where to" keeps the services that go there after this stop, also offline'
   expect(await filtered('pier way')).toEqual(toVivoCity);
   expect(await filtered('70041')).toEqual(toVivoCity);
   expect(screen.getAllByText('VivoCity · 3 stops')).toHaveLength(2);
+});
+
+test('a tap on the filter readies it, so that its first key has its answer at once', async () => {
+  await launchWithRoutes(`/stop/${MARKET}`);
+  fireEvent(screen.getByTestId('board-filter'), 'focus');
+  await wait(400);
+  fireEvent.changeText(screen.getByTestId('board-filter'), 'vivo');
+  expect(screen.getAllByText('VivoCity · 3 stops')).toHaveLength(2);
+  await wait();
 });
 
 test('a place behind this stop points to the stop across the road', async () => {

@@ -15,7 +15,7 @@ export { CrashScreen as ErrorBoundary } from '@/shell/crash-screen';
 export default function StopRoute(): ReactElement {
   const code = parseStopCode(String(useLocalSearchParams().code));
   const saved = useSavedItem({ kind: 'bus_stop', refId: code ?? '' });
-  const findStops = useStopFinder();
+  const stopFinder = useStopFinder();
   if (!code) return <NotFound message={strings.bus.badCode} />;
   return (
     <StopBoardScreen
@@ -24,7 +24,7 @@ export default function StopRoute(): ReactElement {
       saved={saved}
       saveToggle={<SaveToggle kind="bus_stop" refId={code} />}
       myBuses={<MyBusesButton code={code} />}
-      findStops={findStops}
+      stopFinder={stopFinder}
       banner={<AdSlot />}
     />
   );

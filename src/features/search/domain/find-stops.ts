@@ -1,13 +1,7 @@
 import type { BusStop } from '@/features/bus/domain/bus-stop';
+import type { FoundStops } from '@/features/bus/domain/stop-finder';
 import type { Matcher } from './matcher';
 import { readQuery } from './query';
-
-export interface FoundStops {
-  /** The best match comes first. */
-  stops: BusStop[];
-  /** Nothing matches as typed, and these are the stops for a mended typo. */
-  isGuess: boolean;
-}
 
 /** Every stop that matches, with no cap. */
 export function findStops(

@@ -1,20 +1,24 @@
 import { useStore } from 'zustand';
+import type { StopFinder } from '@/features/bus/domain/stop-finder';
 import { useStops } from '@/features/bus/presentation/bus-context';
-import { findStops, type FoundStops } from '../domain/find-stops';
+import { findStops } from '../domain/find-stops';
 import { useSearchServices } from './search-context';
 
-/**
- * Finds every stop that matches a query, by Search's own rules.
- *
- * The function's first call has the stops indexed. It gives `null` until they
- * are, and the caller is then drawn again.
- */
-export function useStopFinder(): (query: string) => FoundStops | null {
+/** The stops are indexed on first use, and the caller is then drawn again. */
+export function useStopFinder(): StopFinder {
   const { stopIndex } = useSearchServices();
   const stops = useStops();
   const matcher = useStore(stopIndex.store);
-  return (query) => {
+
+  function prepare(): void {
     if (stops) stopIndex.request(stops);
-    return matcher ? findStops(query, matcher) : null;
+  }
+
+  return {
+    prepare,
+    find(query) {
+      prepare();
+      return matcher ? findStops(query, matcher) : null;
+    },
   };
 }

@@ -15,6 +15,7 @@ import { Shimmer } from '@/core/ui/shimmer';
 import { useDrawnCount } from '@/core/ui/use-drawn-count';
 import type { PullToRefresh } from '@/core/ui/use-pull-to-refresh';
 import { destinationCodeOf, type ServiceRow } from '../../domain/service-rows';
+import type { StopFinder } from '../../domain/stop-finder';
 import { LtaCredit } from '../lta-credit';
 import { useRowLayout } from '../service-row/row-layout';
 import { ServiceLine } from '../service-row/service-line';
@@ -22,7 +23,7 @@ import type { StopRows } from '../use-service-rows';
 import { FilterField } from './filter-field';
 import { FilterNote } from './filter-note';
 import { SideLine } from './side-line';
-import { useBoardFilter, type FindStops } from './use-board-filter';
+import { useBoardFilter } from './use-board-filter';
 
 /**
  * What is first in view stays put when a service above it comes or goes. At the
@@ -35,7 +36,7 @@ interface BoardListProps {
   arrivals: StopRows;
   pull: PullToRefresh;
   myBuses: ReactNode;
-  findStops: FindStops;
+  stopFinder: StopFinder;
 }
 
 /**
@@ -47,11 +48,11 @@ export function BoardList({
   arrivals,
   pull,
   myBuses,
-  findStops,
+  stopFinder,
 }: BoardListProps): ReactElement {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
-  const filtered = useBoardFilter(code, arrivals.rows, query, findStops);
+  const filtered = useBoardFilter(code, arrivals.rows, query, stopFinder);
   const layout = useRowLayout('page');
   const drawnCount = useDeferredValue(useDrawnCount(filtered.rows.length));
 
@@ -77,6 +78,7 @@ export function BoardList({
           <FilterField
             value={typed}
             isNarrow={layout.isTight}
+            onFocus={stopFinder.prepare}
             onChange={setTyped}
           />
           {myBuses}

@@ -19,12 +19,14 @@ const LONGEST_QUERY = 40;
 interface FilterFieldProps {
   value: string;
   isNarrow: boolean;
+  onFocus(): void;
   onChange(value: string): void;
 }
 
 export function FilterField({
   value,
   isNarrow,
+  onFocus,
   onChange,
 }: FilterFieldProps): ReactElement {
   const styles = useStyles();
@@ -37,6 +39,7 @@ export function FilterField({
         placeholder={isNarrow ? text.shortPlaceholder : text.placeholder}
         placeholderTextColor={usePalette().secondary}
         value={value}
+        onFocus={onFocus}
         onChangeText={onChange}
         maxLength={LONGEST_QUERY}
         autoCapitalize="none"

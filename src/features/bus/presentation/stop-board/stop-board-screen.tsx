@@ -10,13 +10,13 @@ import { Screen } from '@/core/ui/screen';
 import { ScrollPage } from '@/core/ui/scroll-page';
 import { TitleSlab } from '@/core/ui/title-slab';
 import { usePullToRefresh } from '@/core/ui/use-pull-to-refresh';
+import type { StopFinder } from '../../domain/stop-finder';
 import { useBus, useOpenStopList, useStopsByCode } from '../bus-context';
 import { useRoutes } from '../routes-context';
 import { useServiceRows } from '../use-service-rows';
 import { useWatchBoard } from '../use-watch';
 import { BoardList } from './board-list';
 import { BoardStatus } from './board-status';
-import type { FindStops } from './use-board-filter';
 
 interface StopBoardScreenProps {
   code: string;
@@ -24,7 +24,7 @@ interface StopBoardScreenProps {
   saved?: { label: string | null; services: readonly string[] };
   saveToggle: ReactNode;
   myBuses: ReactNode;
-  findStops: FindStops;
+  stopFinder: StopFinder;
   banner: ReactNode;
 }
 
@@ -34,7 +34,7 @@ export function StopBoardScreen({
   saved,
   saveToggle,
   myBuses,
-  findStops,
+  stopFinder,
   banner,
 }: StopBoardScreenProps): ReactElement {
   const bus = useBus();
@@ -86,7 +86,7 @@ export function StopBoardScreen({
             arrivals={arrivals}
             pull={pull}
             myBuses={canSave && myBuses}
-            findStops={findStops}
+            stopFinder={stopFinder}
           />
           <OfflineBanner />
           <BoardStatus arrivals={arrivals} pull={pull} />

@@ -6,15 +6,11 @@ import {
 } from '../../domain/board-filter';
 import type { BusStop } from '../../domain/bus-stop';
 import type { ServiceRow } from '../../domain/service-rows';
+import type { StopFinder } from '../../domain/stop-finder';
 import { useStopsByCode } from '../bus-context';
 import { destinationOf } from '../destination';
 import { useRouteGuide } from '../routes-context';
 import { useRoutesAbsence } from '../use-routes-absence';
-
-/** Search's matching. It gives `null` until the stops can be searched. */
-export type FindStops = (
-  query: string,
-) => { stops: BusStop[]; isGuess: boolean } | null;
 
 export interface FilteredRows {
   rows: BoardRow[];
@@ -29,7 +25,7 @@ export function useBoardFilter(
   code: string,
   allRows: ServiceRow[],
   query: string,
-  findStops: FindStops,
+  stopFinder: StopFinder,
 ): FilteredRows {
   const stops = useStopsByCode();
   const guide = useRouteGuide();
@@ -40,7 +36,7 @@ export function useBoardFilter(
   const nameOf = (row: ServiceRow): string | undefined =>
     destinationOf(row, code, stops)?.name;
   const named = rowsByPlace(allRows, query, [], nameOf);
-  const found = guide && findStops(query);
+  const found = guide && stopFinder.find(query);
   if (!guide || !found) {
     return { rows: named, obstacle: missingRoutes ?? strings.routes.loading };
   }
