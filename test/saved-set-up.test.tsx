@@ -50,6 +50,16 @@ test('the offer of the next step leaves with its page', async () => {
   expect(screen.queryByText('Add a label')).toBeNull();
 });
 
+test('the offer does not come back after My buses has been used', async () => {
+  await launch('/stop/01012');
+  await tapId('save-toggle');
+  expect(screen.getByText('Add buses and label')).toBeVisible();
+  await tapId('my-buses');
+  await tapId('pick-3');
+  await tap('Done');
+  expect(screen.queryByText('Add buses and label')).toBeNull();
+});
+
 test('My buses stores nothing until a pick, which saves the stop', async () => {
   await launch('/stop/01012');
   await tapId('my-buses');

@@ -30,8 +30,7 @@ export function SaveToggle(place: Place): ReactElement {
   const lastRemoval = useRef<Removal>(undefined);
 
   // The offer opens this page's sheet, so it leaves with the page.
-  const withdrawOffer = (): void => notices.dismiss(JUST_SAVED);
-  useFocusEffect(() => withdrawOffer);
+  useFocusEffect(() => () => notices.dismiss(JUST_SAVED));
 
   function offerSetUp(): void {
     const saved = findPlace(list.store.getState().items, place);
@@ -39,13 +38,7 @@ export function SaveToggle(place: Place): ReactElement {
     notices.show({
       topic: JUST_SAVED,
       text: strings.saved.justSaved,
-      action: {
-        label: strings.saved.setUp[place.kind],
-        run() {
-          withdrawOffer();
-          sheet.open();
-        },
-      },
+      action: { label: strings.saved.setUp[place.kind], run: sheet.open },
     });
   }
 

@@ -1,6 +1,7 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
+import { useCore } from '@/core/core-context';
 import { strings } from '@/core/strings';
 import { dotted } from '@/core/strings/format';
 import { Callout } from '@/core/ui/callout';
@@ -11,7 +12,7 @@ import { hasRoomFor } from '../../domain/edits';
 import type { Place } from '../../domain/saved-item';
 import type { Refusal, SavedState } from '../../domain/saved-list';
 import { useSaved, useSavedItem } from '../saved-context';
-import { describeRefusal } from '../saved-notices';
+import { describeRefusal, JUST_SAVED } from '../saved-notices';
 import { useItemNames } from '../use-place-name';
 import { BusPicker } from './bus-picker';
 import { LabelField } from './label-field';
@@ -42,6 +43,7 @@ export function SetUpSheet({
   startsAtLabel,
 }: SetUpSheetProps): ReactElement {
   const list = useSaved();
+  const { notices } = useCore();
   const item = useSavedItem(place);
   const { name, listedName } = useItemNames(item ?? place);
   const field = useRef<TextInput>(null);
@@ -51,6 +53,9 @@ export function SetUpSheet({
   const isUnstored = useStore(list.store, (state) => state.unstoredCount > 0);
   const isStop = place.kind === 'bus_stop';
   const text = strings.saved;
+
+  // However the sheet was opened, the notice that offers it has done its job.
+  useEffect(() => notices.dismiss(JUST_SAVED), [notices]);
 
   async function saveAnd(change: () => void): Promise<void> {
     if (
