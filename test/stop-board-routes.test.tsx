@@ -90,13 +90,13 @@ test('"where to" keeps the services that go there after this stop, also offline'
   await launchWithRoutes(`/stop/${MARKET}`);
   await setOnline(false);
   const toVivoCity = [
-    expect.stringMatching(/^Bus 10 to East Int, VivoCity · 3 stops/),
-    expect.stringMatching(/^Bus 20 to East Int, VivoCity · 3 stops, Not run/),
+    expect.stringMatching(/^Bus 10 to East Int, 3 stops to VivoCity/),
+    expect.stringMatching(/^Bus 20 to East Int, 3 stops to VivoCity, Not run/),
   ];
   expect(await filtered('vivo')).toEqual(toVivoCity);
   expect(await filtered('pier way')).toEqual(toVivoCity);
   expect(await filtered('70041')).toEqual(toVivoCity);
-  expect(screen.getAllByText('VivoCity · 3 stops')).toHaveLength(2);
+  expect(screen.getAllByText('3 stops to VivoCity')).toHaveLength(2);
 });
 
 test('a tap on the filter readies it, so that its first key has its answer at once', async () => {
@@ -104,7 +104,7 @@ test('a tap on the filter readies it, so that its first key has its answer at on
   fireEvent(screen.getByTestId('board-filter'), 'focus');
   await wait(400);
   fireEvent.changeText(screen.getByTestId('board-filter'), 'vivo');
-  expect(screen.getAllByText('VivoCity · 3 stops')).toHaveLength(2);
+  expect(screen.getAllByText('3 stops to VivoCity')).toHaveLength(2);
   await wait();
 });
 
@@ -121,9 +121,9 @@ test('a loop is named by its turn, and "where to" keeps only the visit that goes
   expect(spoken('service-row')[0]).toMatch(/^Bus 40 Loop via .*3 min.*9 min/);
 
   const [outward] = await filtered('vivo');
-  expect(outward).toMatch(/VivoCity · 2 stops, 9 minutes/);
+  expect(outward).toMatch(/2 stops to VivoCity, 9 minutes/);
   const [homeward] = await filtered('west int');
-  expect(homeward).toMatch(/West Int · 1 stop, 3 minutes, second visit/);
+  expect(homeward).toMatch(/1 stop to West Int, 3 minutes, second visit/);
   expect(outward + homeward).not.toMatch(/then/);
 });
 

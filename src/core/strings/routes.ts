@@ -43,7 +43,7 @@ export const routes = {
       : [route.origin, lastStop(route)].filter(Boolean).join(' – '),
   stopCount: (count: number): string => plural(count, 'stop'),
   ride: (place: string, stopCount: number): string =>
-    dotted(place, plural(stopCount, 'stop')),
+    `${plural(stopCount, 'stop')} to ${place}`,
 
   lastBus: (time: string): string => `Last bus ${time}`,
   notRunning: (next: FirstBus | null): string =>

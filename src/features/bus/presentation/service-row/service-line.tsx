@@ -24,7 +24,7 @@ interface ServiceLineProps {
   isLoading?: boolean;
   /** Leaves out the operator, and the destination unless it tells twins apart. */
   isBrief?: boolean;
-  /** Printed in place of the destination, such as "VivoCity · 6 stops". */
+  /** Printed in place of the destination, such as "6 stops to VivoCity". */
   ride?: string;
   onPress?(row: ServiceRow): void;
 }
