@@ -19,6 +19,8 @@
       }
       #root {
         display: flex;
+        /* As on a phone, a double tap selects no text. */
+        user-select: none;
       }
       /* Or a swipe that misses a card would go back or forward in history. */
       div {
