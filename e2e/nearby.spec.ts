@@ -72,6 +72,21 @@ for (const [width, height, count, services] of [
   });
 }
 
+test('a card is asked for once its times come into view, and not for its name alone', async ({
+  page,
+  feed,
+}) => {
+  await page.goto('/');
+  const sixth = page.getByTestId('stop-card-01629');
+  await page.getByTestId('user-dot').waitFor();
+  await expect(page.getByTestId('stop-card-01621')).toContainText('min');
+  await expect(sixth).toBeInViewport();
+  expect(feed.askedStops()).toHaveLength(5);
+
+  await swipe(page.getByTestId('nearby-list'), 0, -60);
+  await expect(sixth).toContainText('min');
+});
+
 test('the full map opens on every pin, follows a walk, and is as it was left after a board', async ({
   page,
   context,

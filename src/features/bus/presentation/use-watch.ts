@@ -2,15 +2,19 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { Watcher } from '../domain/polling';
 import { createScreenWatch, type ScreenWatch } from '../domain/screen-watch';
 import { useBus } from './bus-context';
 
 type Viewability = Required<
-  Pick<FlashListProps<unknown>, 'viewabilityConfig' | 'onViewableItemsChanged'>
+  Pick<FlashListProps<unknown>, 'viewabilityConfigCallbackPairs'>
 >;
 
 const AT_ONCE = { minimumViewTime: 0 };
+
+/** No time can be read in this much of the top of a card. */
+const HEADING_HEIGHT = 56;
 
 function useScreenWatch(watcher: Watcher): ScreenWatch {
   const { arrivals } = useBus();
@@ -29,27 +33,46 @@ export function useWatchBoard(code: string): void {
 }
 
 /**
- * Keeps arrivals fresh for the cards in view, and no others.
+ * Keeps arrivals fresh for the cards whose times are in view, and no others.
  *
  * Takes each card's stop code, or `null` for a card that has none, and gives
- * props for the list.
+ * props for the list. A card at the bottom edge is left out while only its
+ * heading shows.
  */
 export function useWatchCards(codes: readonly (string | null)[]): Viewability {
   const watch = useScreenWatch('card');
-  const shown = useRef({ codes, places: [] as (number | null)[] });
+  // The list is shorter than the window, so this errs towards asking.
+  const { height } = useWindowDimensions();
+  const shown = useRef({ codes, places: [] as number[], last: -1 });
   const update = useCallback(
     (change: Partial<typeof shown.current>) => {
-      const { codes, places } = Object.assign(shown.current, change);
-      watch.setCodes(places.flatMap((place) => codes[place ?? -1] ?? []));
+      const { codes, places, last } = Object.assign(shown.current, change);
+      watch.setCodes(
+        places
+          .filter((place) => place <= last)
+          .flatMap((place) => codes[place] ?? []),
+      );
     },
     [watch],
   );
-
   // FlashList reports places, and stays silent when only their items change.
   useEffect(() => update({ codes }), [update, codes]);
+
   return {
-    viewabilityConfig: AT_ONCE,
-    onViewableItemsChanged: ({ viewableItems }) =>
-      update({ places: viewableItems.map(({ index }) => index) }),
+    viewabilityConfigCallbackPairs: [
+      {
+        viewabilityConfig: AT_ONCE,
+        onViewableItemsChanged: ({ viewableItems }) =>
+          update({ places: viewableItems.flatMap(({ index }) => index ?? []) }),
+      },
+      {
+        viewabilityConfig: {
+          ...AT_ONCE,
+          viewAreaCoveragePercentThreshold: (100 * HEADING_HEIGHT) / height,
+        },
+        onViewableItemsChanged: ({ viewableItems }) =>
+          update({ last: viewableItems.at(-1)?.index ?? -1 }),
+      },
+    ],
   };
 }
